@@ -1,0 +1,95 @@
+import { usableSize } from '@/animation/camera';
+import { boundsOf, clamp } from '@/animation/geometry';
+import { MIN_FONT_SIZE, textWidth } from '@/animation/lettering';
+import { arc, straight, via, type Route } from '@/animation/routes';
+import type { Link, Scene, SceneShape } from '@/animation/scene';
+import { formatNumber } from '@/i18n/message';
+
+import type { LayoutContext, Snapshot } from '../core/structure';
+import { element } from '../layout/shapes';
+import { BUCKET_COUNT, bucketId, say, type Entry, type HashCue, type HashTable } from './model';
+import { workingShapes } from './working';
+
+const WIDEST_PANEL = 300;
+const BUCKET_WIDTH = 30;
+const ARROW_LENGTH = 16;
+const INSET = 3;
+
+/** Along the chain first, then down into it. */
+const ontoChain: Route = (from, to) => via({ x: to.x, y: from.y })(from, to);
+
+const labelOf = ({ key, value }: Entry): string => (value === null ? key : `${key} : ${formatNumber(value)}`);
+
+function arrowsAlong(row: SceneShape[]): Link[] {
+  return row.slice(1).map((entry, index) => ({
+    id: `${row[index].id}.next`,
+    look: 'arrow',
+    tone: entry.tone,
+    ends: [row[index].id, entry.id],
+  }));
+}
+
+export function layout(
+  { state, tones, cue }: Snapshot<HashTable, HashCue>,
+  { viewport, translate }: LayoutContext,
+): Scene {
+  const available = usableSize(viewport);
+  const width = Math.min(available.width, WIDEST_PANEL);
+  const working = workingShapes(cue?.working, width, translate(say('rule')));
+  const tableTop = working[0].height + INSET;
+
+  // There is one row more than there are buckets. The key travels in it, so it covers nothing.
+  const over = cue?.probe?.over;
+  const spareRow = over?.bucket ?? 0;
+  const pitch = clamp((available.height - tableTop) / (BUCKET_COUNT + 1), 20, 31);
+  const height = pitch - clamp(pitch - 19, 2, 5);
+  const rowY = (row: number): number => tableTop + (row + 0.5) * pitch;
+
+  const pill = (entry: Entry, left: number, y: number, route: Route): SceneShape => {
+    const label = labelOf(entry);
+    const pillWidth = Math.max(36, textWidth(label, MIN_FONT_SIZE) + 18);
+    const box = { x: left + pillWidth / 2, y, width: pillWidth, height };
+    return element(entry.id, label, box, tones, {
+      radius: height / 2,
+      fontSize: MIN_FONT_SIZE,
+      motion: { route },
+    });
+  };
+
+  const rows = state.buckets.map((chain, bucket) => {
+    const y = rowY(bucket < spareRow ? bucket : bucket + 1);
+    const row = [
+      element(
+        bucketId(bucket),
+        String(bucket),
+        { x: INSET + BUCKET_WIDTH / 2, y, width: BUCKET_WIDTH, height },
+        tones,
+      ),
+    ];
+    chain.forEach((entry, index) => {
+      const left = boundsOf(row[index]).right + ARROW_LENGTH;
+      row.push(pill(entry, left, y, tones[entry.id] === 'inserted' ? ontoChain : straight));
+    });
+    return row;
+  });
+
+  const probeLeft = over
+    ? boundsOf(rows[over.bucket][over.position + 1]).left
+    : INSET + BUCKET_WIDTH + ARROW_LENGTH;
+  const probe =
+    cue?.probe &&
+    pill(cue.probe.entry, probeLeft, rowY(spareRow), over?.position === -1 ? arc(36) : straight);
+  const table = rows.flat();
+
+  return {
+    shapes: [...working, ...table, ...(probe ? [probe] : [])],
+    links: rows.flatMap(arrowsAlong),
+    room: {
+      left: 0,
+      right: Math.max(width, ...table.map((shape) => boundsOf(shape).right + INSET)),
+      top: 0,
+      bottom: tableTop + (BUCKET_COUNT + 1) * pitch,
+    },
+    focus: probe ?? table.findLast(({ tone }) => tone !== 'idle'),
+  };
+}

@@ -1,0 +1,84 @@
+import type { Point } from '@/animation/geometry';
+import { viaLane } from '@/animation/routes';
+import type { Scene, SceneShape } from '@/animation/scene';
+
+import type { Item } from '../core/item';
+import type { LayoutContext, Snapshot } from '../core/structure';
+import { outputStrip, stripHeight } from '../layout/outputStrip';
+import { caption, itemShape, marker, MARKER_BAND, slot } from '../layout/shapes';
+import {
+  alongLane,
+  BEND_RADIUS,
+  CELL,
+  HALF_LANE,
+  innerEdgeAt,
+  LANE,
+  LANE_RIGHT,
+  PLACES,
+  WAY_IN,
+  WAY_OUT,
+} from './lane';
+import { say, type Queue, type QueueCue } from './model';
+
+const LANE_EDGE = BEND_RADIUS + HALF_LANE;
+const LEFT = WAY_OUT.x - CELL.width / 2 - 4;
+const STRIP_TOP = LANE_EDGE + 8;
+const SIGN_OFFSET = CELL.height / 2 + 12;
+/** One row of the output strip, kept free so that the lane stays put when the first value leaves. */
+const STRIP_ROOM = 40;
+
+export function layout(
+  { state, tones, cue = {} }: Snapshot<Queue, QueueCue>,
+  { translate }: LayoutContext,
+): Scene {
+  const { items, outputs } = state;
+  const { entering, leaving, frontAt } = cue;
+  const first = frontAt === undefined ? 0 : 1;
+  const rear = first + items.length - (entering ? 0 : 1);
+  const onLane = (item: Item, place: Point): SceneShape =>
+    itemShape(item, { ...place, ...CELL }, tones, { motion: { route: alongLane } });
+
+  const shapes = [
+    caption(
+      'out',
+      translate(say('wayOut')),
+      { x: WAY_OUT.x + 2, y: WAY_OUT.y + SIGN_OFFSET },
+      { pointing: 'left' },
+    ),
+    caption(
+      'in',
+      translate(say('wayIn')),
+      { x: WAY_IN.x - 2, y: WAY_IN.y - SIGN_OFFSET },
+      { pointing: 'right' },
+    ),
+    ...PLACES.map((place, index) =>
+      index >= first && index < first + items.length
+        ? onLane(items[index - first], place)
+        : slot(`slot.${index}`, { ...place, ...CELL }, tones),
+    ),
+  ];
+  if (entering) shapes.push(onLane(entering, WAY_IN));
+  if (leaving) shapes.push(onLane(leaving, WAY_OUT));
+  if (rear >= 0) {
+    shapes.push(
+      marker('front', 'front', { x: PLACES[frontAt ?? 0].x, y: -LANE_EDGE - 1 }, 'down'),
+      marker('rear', 'rear', ...innerEdgeAt(PLACES[rear])),
+    );
+  }
+
+  const strip = { title: translate(say('outputs')), items: outputs, width: LANE_RIGHT - LEFT - 4 };
+  shapes.push(...outputStrip(strip, { x: LEFT + 4, y: STRIP_TOP }, tones, { route: viaLane(STRIP_TOP + 5) }));
+
+  const isBare = rear < 0 && outputs.length === 0;
+  return {
+    shapes,
+    links: LANE,
+    room: {
+      left: LEFT,
+      right: LANE_RIGHT + 2,
+      top: -LANE_EDGE - (isBare ? 0 : MARKER_BAND + 1),
+      bottom: isBare ? LANE_EDGE : STRIP_TOP + Math.max(STRIP_ROOM, stripHeight(strip)),
+    },
+    focus: shapes.find(({ tone }) => tone !== 'idle'),
+  };
+}
