@@ -1,0 +1,80 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useRef, type ReactNode } from 'react';
+
+import { useTranslator } from '@/i18n/useTranslator';
+import { ExplanationScreen } from '@/screens/explanation/ExplanationScreen';
+import { CatalogScreen } from '@/screens/home/CatalogScreen';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { PreferencesScreen } from '@/screens/settings/PreferencesScreen';
+import { VisualizerScreen } from '@/screens/visualizer/VisualizerScreen';
+import { changePlace, type Place } from '@/store/session';
+import { structureOf } from '@/structures';
+import { useReducedMotion, useTheme } from '@/theme/useTheme';
+
+import { linking } from './linking';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function RootStack({ onReady }: { onReady: () => void }): ReactNode {
+  const { t, locale } = useTranslator();
+  const { isDark, colors } = useTheme();
+  const reducedMotion = useReducedMotion();
+  const container = useNavigationContainerRef<Routes>();
+  const place = useRef<Place>({ screen: 'Home' });
+
+  const notePlace = (): void => {
+    const route = container.getCurrentRoute();
+    const next: Place = { screen: route?.name ?? 'Home', ...route?.params };
+    changePlace(place.current, next);
+    place.current = next;
+  };
+
+  const base = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      ref={container}
+      linking={linking}
+      theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
+      documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · Nodori` : 'Nodori') }}
+      onStateChange={notePlace}
+      onReady={() => {
+        notePlace();
+        onReady();
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: reducedMotion ? 'fade' : 'default' }}>
+        <Stack.Screen name="Home" component={CatalogScreen} />
+        <Stack.Screen
+          name="Visualizer"
+          component={VisualizerScreen}
+          options={({ route }) => ({
+            title: structureOf(route.params.kind).texts[locale].name,
+            // Swiping back starts only in the margin, where there is nothing to scrub or drag.
+            fullScreenGestureEnabled: false,
+            gestureResponseDistance: { end: 16 },
+          })}
+        />
+        <Stack.Screen
+          name="Explanation"
+          component={ExplanationScreen}
+          options={({ route }) => ({
+            title: `${structureOf(route.params.kind).texts[locale].name} · ${t('edit.explain')}`,
+          })}
+        />
+        <Stack.Screen
+          name="Settings"
+          component={PreferencesScreen}
+          options={{ title: t('settings.title') }}
+        />
+        <Stack.Screen name="About" component={AboutScreen} options={{ title: t('about.title') }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Speaks changed text on iOS, which has no live regions. Elsewhere, give the view `aria-live`. */
+export function useAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }, [text]);
+}

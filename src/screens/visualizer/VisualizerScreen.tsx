@@ -1,0 +1,107 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { clamp } from '@/animation/geometry';
+import { Screen } from '@/components/Screen';
+import type { ScreenProps } from '@/navigation/routes';
+import { useKeyboard } from '@/platform/useKeyboard';
+import { structureOf } from '@/structures';
+import { useTextScale } from '@/theme/textScale';
+import { space } from '@/theme/tokens';
+
+import { AdSlot } from '../shell/AdSlot';
+import { arrange, type StudyTab } from './arrangement';
+import { VisualizerContext } from './context';
+import { Fields } from './controls/Fields';
+import { OperationButtons } from './controls/OperationButtons';
+import { PlaybackBar } from './controls/PlaybackBar';
+import { RowSwitch, SharedRow } from './controls/SharedRow';
+import { Stage } from './stage/Stage';
+import { Drawer } from './study/Drawer';
+import { StudyPanes } from './study/StudyPanes';
+import { TopBar } from './TopBar';
+import { usePlaybackEffects } from './usePlaybackEffects';
+
+export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNode {
+  const { kind } = route.params;
+  const progress = useSharedValue(1);
+  const visualizer = useMemo(() => ({ structure: structureOf(kind), progress }), [kind, progress]);
+  const [openTab, setOpenTab] = useState<StudyTab | null>(null);
+
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboard();
+  const textScale = useTextScale();
+  const width = window.width - insets.left - insets.right;
+  const height = window.height - insets.top - insets.bottom;
+  const layout = arrange({ width, height, textScale, isKeyboardUp: keyboard.isUp, openTab });
+  const { isSideBySide, study, playback, scrolls } = layout;
+  const controlsWidth = isSideBySide ? clamp(width * 0.36, 320, 420) : width - 2 * space.md;
+  usePlaybackEffects(keyboard.isUp);
+
+  // On a phone on its side the drawing needs all the height, so playback joins the other controls.
+  const isPlaybackUnderStage = !isSideBySide || study === 'column';
+  const playbackBar = playback === 'own' && <PlaybackBar />;
+
+  return (
+    <VisualizerContext value={visualizer}>
+      <Screen>
+        <TopBar />
+        <View style={[styles.fill, { marginBottom: keyboard.overlap }]}>
+          <ScrollView
+            scrollEnabled={scrolls}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.page,
+              scrolls ? styles.grow : styles.fill,
+              isSideBySide && styles.sideBySide,
+            ]}
+          >
+            <View style={[styles.pane, scrolls && !isSideBySide ? styles.grow : styles.fill]}>
+              <Stage
+                hasNarration={layout.hasNarration}
+                isNarrow={(isSideBySide ? width - controlsWidth : width) < 560 * textScale}
+                keepsHeight={scrolls}
+                narrationButton={playback === 'shared' && <RowSwitch />}
+              />
+              {isPlaybackUnderStage && playbackBar}
+            </View>
+            <View
+              style={[
+                styles.pane,
+                isSideBySide && { width: controlsWidth },
+                isSideBySide && study === 'drawer' && styles.overDrawer,
+              ]}
+            >
+              {!isPlaybackUnderStage && playbackBar}
+              {playback === 'shared' ? <SharedRow /> : layout.hasFields && <Fields />}
+              {layout.hasOperations && <OperationButtons width={controlsWidth} />}
+              {(study === 'column' || study === 'row') && <StudyPanes direction={study} />}
+            </View>
+          </ScrollView>
+          {study === 'drawer' && (
+            <Drawer
+              openTab={openTab}
+              onChange={setOpenTab}
+              openHeight={layout.drawerHeight}
+              isDocked={layout.isDrawerDocked}
+              cornerWidth={isSideBySide ? controlsWidth : undefined}
+            />
+          )}
+        </View>
+        {!keyboard.isUp && <AdSlot isUnderSheet={study === 'drawer' && !isSideBySide} />}
+      </Screen>
+    </VisualizerContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  page: { paddingHorizontal: space.md, paddingTop: 2, paddingBottom: space.sm, gap: 10 },
+  sideBySide: { flexDirection: 'row', gap: space.md },
+  pane: { gap: space.sm },
+  overDrawer: { paddingBottom: space.xxl },
+});
