@@ -7,7 +7,10 @@ export type Entries = Partial<Record<'value' | 'index' | 'key' | 'a' | 'b' | 'mo
 export function stored(payloads: Record<string, object>): Record<string, string> {
   const updatedAt = new Date().toISOString();
   return Object.fromEntries(
-    Object.entries(payloads).map(([kind, payload]) => [`nodori.structure.${kind}`, JSON.stringify({ version: 1, kind, payload, updatedAt })]),
+    Object.entries(payloads).map(([kind, payload]) => [
+      `nodori.structure.${kind}`,
+      JSON.stringify({ version: 1, kind, payload, updatedAt }),
+    ]),
   );
 }
 
@@ -117,7 +120,9 @@ export class App {
 
   /** Lets whatever has been set in motion reach the screen. */
   async frames(): Promise<void> {
-    await this.page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
+    await this.page.evaluate(
+      () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
+    );
   }
 
   /** What a screen reader says for each element. */
@@ -130,11 +135,16 @@ export class App {
   }
 
   async saved(kind: string): Promise<Record<string, unknown> | undefined> {
-    return this.page.evaluate((key) => JSON.parse(localStorage.getItem(key) ?? '{}').payload, `nodori.structure.${kind}`);
+    return this.page.evaluate(
+      (key) => JSON.parse(localStorage.getItem(key) ?? '{}').payload,
+      `nodori.structure.${kind}`,
+    );
   }
 }
 
-export async function boxOf(locator: Locator): Promise<{ x: number; y: number; width: number; height: number }> {
+export async function boxOf(
+  locator: Locator,
+): Promise<{ x: number; y: number; width: number; height: number }> {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} is not on screen`);
   return box;

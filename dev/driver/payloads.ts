@@ -4,7 +4,10 @@ export const upTo = (count: number): number[] => Array.from({ length: count }, (
 
 export function listOf(values: number[]): object {
   const idAt = (index: number): string | null => (index < values.length ? `n${index}` : null);
-  return { head: idAt(0), nodes: values.map((value, index) => ({ id: idAt(index), value, next: idAt(index + 1) })) };
+  return {
+    head: idAt(0),
+    nodes: values.map((value, index) => ({ id: idAt(index), value, next: idAt(index + 1) })),
+  };
 }
 
 /** The tree that results from inserting the values in order. */
@@ -12,7 +15,10 @@ export function treeOf(values: number[]): object {
   const nodes: object[] = [];
   const grow = ([value, ...later]: number[]): string | null => {
     if (value === undefined) return null;
-    const [left, right] = [later.filter((other) => other < value), later.filter((other) => other > value)].map(grow);
+    const [left, right] = [
+      later.filter((other) => other < value),
+      later.filter((other) => other > value),
+    ].map(grow);
     nodes.push({ id: `v${value}`, value, left, right });
     return `v${value}`;
   };
@@ -20,7 +26,8 @@ export function treeOf(values: number[]): object {
 }
 
 export function tableOf(keys: string[], value?: number): object {
-  const hash = (key: string): number => [...key].reduce((sum, character) => sum + (character.codePointAt(0) ?? 0), 0) % 8;
+  const hash = (key: string): number =>
+    [...key].reduce((sum, character) => sum + (character.codePointAt(0) ?? 0), 0) % 8;
   const buckets = upTo(8).map((bucket) => keys.filter((key) => hash(key) === bucket));
   return { buckets, values: buckets.map((chain) => chain.map((key) => value ?? keys.indexOf(key) + 1)) };
 }

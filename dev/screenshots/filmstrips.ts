@@ -6,7 +6,12 @@ import { SIZES, type Shot, type Studio } from './studio';
 const OPERATIONS: Record<string, [op: string, entries?: Entries][]> = {
   stack: [['push', { value: 7 }], ['pop'], ['peek']],
   queue: [['enqueue', { value: 33 }], ['dequeue'], ['front']],
-  array: [['insert', { index: 4, value: 9 }], ['delete', { index: 5 }], ['get', { index: 3 }], ['set', { index: 6, value: 1 }]],
+  array: [
+    ['insert', { index: 4, value: 9 }],
+    ['delete', { index: 5 }],
+    ['get', { index: 3 }],
+    ['set', { index: 6, value: 1 }],
+  ],
   linkedList: [
     ['insertAt', { index: 2, value: 20 }],
     ['insertHead', { value: 8 }],
@@ -20,11 +25,24 @@ const OPERATIONS: Record<string, [op: string, entries?: Entries][]> = {
     ['delete', { value: 20 }],
     ['delete', { value: 85 }],
     ['search', { value: 30 }],
-    ...['preorder', 'inorder', 'postorder', 'levelorder'].map((mode): [string, Entries] => ['traverse', { mode }]),
+    ...['preorder', 'inorder', 'postorder', 'levelorder'].map((mode): [string, Entries] => [
+      'traverse',
+      { mode },
+    ]),
   ],
   heap: [['insert', { value: 1 }], ['extractTop'], ['setMode', { mode: 'max' }]],
-  hashTable: [['put', { key: 'ba', value: 2 }], ['get', { key: 'sun' }], ['remove', { key: 'dog' }]],
-  graph: [['addNode'], ['addEdge', { a: 'F', b: 'C' }], ['showNeighbours', { a: 'B' }], ['removeEdge', { a: 'C', b: 'D' }], ['removeNode', { a: 'B' }]],
+  hashTable: [
+    ['put', { key: 'ba', value: 2 }],
+    ['get', { key: 'sun' }],
+    ['remove', { key: 'dog' }],
+  ],
+  graph: [
+    ['addNode'],
+    ['addEdge', { a: 'F', b: 'C' }],
+    ['showNeighbours', { a: 'B' }],
+    ['removeEdge', { a: 'C', b: 'D' }],
+    ['removeNode', { a: 'B' }],
+  ],
 };
 
 /** Two frames for each step: half-way through its motion, and at its end. */
@@ -36,8 +54,16 @@ export async function filmstrip(studio: Studio, kind: string, isDark: boolean): 
       await app.run(op, entries);
       const clip = await boxOf(app.get('stage'));
       const moments = upTo((await app.stepCount()) * 2).map((half) => (half + 1) / 2);
-      const frames = await app.scrubThrough(moments.map((moment) => moment - 0.01), () => app.page.screenshot({ clip }));
-      shots.push(...frames.map((png, index): Shot => [`${op}(${Object.values(entries ?? {})}) ${moments[index]}`, png]));
+      const frames = await app.scrubThrough(
+        moments.map((moment) => moment - 0.01),
+        () => app.page.screenshot({ clip }),
+      );
+      shots.push(
+        ...frames.map((png, index): Shot => [
+          `${op}(${Object.values(entries ?? {})}) ${moments[index]}`,
+          png,
+        ]),
+      );
       await app.rest();
     }
   });

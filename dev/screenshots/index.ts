@@ -17,10 +17,15 @@ const screenSheet = (...setting: [Parameters<typeof screens>[1], 'light' | 'dark
 ];
 
 const SHEETS: Sheet[] = [
-  ...KINDS.map((kind, index): Sheet => [`film-${kind}`, (studio) => filmstrip(studio, kind, index % 2 === 1)]),
+  ...KINDS.map((kind, index): Sheet => [
+    `film-${kind}`,
+    (studio) => filmstrip(studio, kind, index % 2 === 1),
+  ]),
   ...(['small', 'tablet'] as const).flatMap((size): Sheet[] => [
     [`hard-${size}`, (studio) => hardCases(studio, size)],
-    ...(['light', 'dark'] as const).flatMap((scheme) => ['en', 'ja'].map((locale) => screenSheet(size, scheme, locale))),
+    ...(['light', 'dark'] as const).flatMap((scheme) =>
+      ['en', 'ja'].map((locale) => screenSheet(size, scheme, locale)),
+    ),
   ]),
   screenSheet('phone', 'dark', 'en'),
   screenSheet('sideways', 'light', 'en'),

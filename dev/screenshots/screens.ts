@@ -53,7 +53,12 @@ export async function tour(app: App, look: (name: string) => Promise<void>): Pro
   await show('about with toast', 'confirm', 'open-about');
 }
 
-export async function screens(studio: Studio, size: keyof typeof SIZES, colorScheme: 'light' | 'dark', locale: string): Promise<void> {
+export async function screens(
+  studio: Studio,
+  size: keyof typeof SIZES,
+  colorScheme: 'light' | 'dark',
+  locale: string,
+): Promise<void> {
   const shots: Shot[] = [];
   await studio.with({ viewport: SIZES[size], colorScheme, locale }, async (app) => {
     const look = async (name: string): Promise<void> => {
@@ -72,5 +77,7 @@ export async function screens(studio: Studio, size: keyof typeof SIZES, colorSch
     await app.open('/stack', { 'nodori.structure.stack': '{' });
     await look('failures');
   });
-  await studio.file(`screens-${size}-${colorScheme}-${locale}`, shots, { zoom: Math.min(0.86, 476 / SIZES[size].width) });
+  await studio.file(`screens-${size}-${colorScheme}-${locale}`, shots, {
+    zoom: Math.min(0.86, 476 / SIZES[size].width),
+  });
 }

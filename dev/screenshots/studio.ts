@@ -37,7 +37,9 @@ export class Studio {
       return `<div>${name}<br><img style="zoom: ${zoom}" src="data:image/png;base64,${png.toString('base64')}"></div>`;
     });
     const page = await this.browser.newPage({ viewport: { width, height: 200 } });
-    await page.setContent(`<body style="display: flex; flex-wrap: wrap; gap: 4px 8px; font: 13px sans-serif; background: silver">${figures.join('')}`);
+    await page.setContent(
+      `<body style="display: flex; flex-wrap: wrap; gap: 4px 8px; font: 13px sans-serif; background: silver">${figures.join('')}`,
+    );
     await page.screenshot({ path: `screenshots/${sheet}.png`, fullPage: true });
     await page.close();
     console.log(`screenshots/${sheet}.png`);

@@ -40,14 +40,12 @@ function adjacencyRow(
   );
   return {
     shapes: [heading('row', title, { x: left, y: y - height / 2 - TITLE_HEIGHT / 2 - 2 }), ...chips],
-    links: chips
-      .slice(1)
-      .map((chip, index) => ({
-        id: `${chips[index].id}.next`,
-        look: 'arrow',
-        tone: 'idle',
-        ends: [chips[index].id, chip.id],
-      })),
+    links: chips.slice(1).map((chip, index) => ({
+      id: `${chips[index].id}.next`,
+      look: 'arrow',
+      tone: 'idle',
+      ends: [chips[index].id, chip.id],
+    })),
   };
 }
 
