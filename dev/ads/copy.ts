@@ -18,7 +18,7 @@ export const AD_COPY: Record<Locale, AdCopy> = {
   },
   ja: {
     pitch: '整列と探索を、1ステップずつ',
-    headline: '次は、アルゴリズムを動かそう',
+    headline: '次は、\nアルゴリズムの番です',
     body: 'ヒープソート、幅優先探索、深さ優先探索。自分で選んだ値で、1ステップずつ確かめられます。',
     sample: 'サンプル広告',
     carryOn: 'Nodori に戻る',

@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 
 import type { Browser, BrowserContextOptions } from '@playwright/test';
 
@@ -31,9 +31,13 @@ export class Studio {
 
   /** Saves each shot under `screenshots/<sheet>/`, and all of them together as `screenshots/<sheet>.png`. */
   async file(sheet: string, shots: Shot[], { width = 1960, zoom = 1 } = {}): Promise<void> {
+    rmSync(`screenshots/${sheet}`, { recursive: true, force: true });
     mkdirSync(`screenshots/${sheet}`, { recursive: true });
-    const figures = shots.map(([name, png]) => {
-      writeFileSync(`screenshots/${sheet}/${name.replace(/[^\w.]+/g, '-')}.png`, png);
+    const figures = shots.map(([name, png], index) => {
+      writeFileSync(
+        `screenshots/${sheet}/${String(index).padStart(3, '0')}-${name.replace(/[^\w.]+/g, '-')}.png`,
+        png,
+      );
       return `<div>${name}<br><img style="zoom: ${zoom}" src="data:image/png;base64,${png.toString('base64')}"></div>`;
     });
     const page = await this.browser.newPage({ viewport: { width, height: 200 } });

@@ -13,7 +13,18 @@ import {
 
 /** How long the motion of one sentence takes at 1×. */
 export const MOVE_MS = 500;
-const PART_MS = 320;
+/** Colours turn quickly, since half-way between two of them is mud. */
+export const TINT_MS = 200;
+
+type Timing = NonNullable<Motion['timing']>;
+
+const TIMINGS: Record<Timing, Pick<AnimationStep, 'delayMs' | 'durationMs'>> = {
+  first: { delayMs: 0, durationMs: 220 },
+  early: { delayMs: 0, durationMs: 340 },
+  whole: { delayMs: 0, durationMs: MOVE_MS },
+  late: { delayMs: MOVE_MS - 340, durationMs: 340 },
+  last: { delayMs: MOVE_MS - 220, durationMs: 220 },
+};
 
 /** One element's share of the change between two scenes. */
 export interface AnimationStep {
@@ -29,6 +40,7 @@ export interface ShapeStep extends AnimationStep {
   to: Shape;
   /** Null when the shape stays where it is. */
   path: Polyline | null;
+  tintDelayMs: number;
 }
 
 export interface LinkStep extends AnimationStep {
@@ -42,63 +54,69 @@ export interface Transition {
   links: LinkStep[];
 }
 
+type Pair<T> = [T, T] | [T, undefined] | [undefined, T];
+
 const isElsewhere = (from: Point, to: Point): boolean => distance(from, to) > 0.01;
 const centreOf = ({ x, y }: Point): Point => ({ x, y });
 const withoutMotion = ({ motion: _, ...shape }: SceneShape): Shape => shape;
 
-function timed(
-  action: AnimationStep['action'],
-  target: Shape | Link,
-  timing?: Motion['timing'],
-): AnimationStep {
-  return {
-    targetIds: [target.id],
-    color: target.tone,
-    action,
-    delayMs: timing === 'late' ? MOVE_MS - PART_MS : 0,
-    durationMs: timing ? PART_MS : MOVE_MS,
-  };
+function timed(action: AnimationStep['action'], target: Shape | Link, timing: Timing): AnimationStep {
+  return { targetIds: [target.id], color: target.tone, action, ...TIMINGS[timing] };
 }
 
 function shapeStep(
   action: AnimationStep['action'],
   from: SceneShape,
   to: SceneShape,
-  { route = straight, timing }: Motion = {},
+  { route = straight, timing = 'whole' }: Motion = {},
 ): ShapeStep {
   return {
     ...timed(action, to, timing),
     from: withoutMotion(from),
     to: withoutMotion(to),
     path: isElsewhere(from, to) ? route(centreOf(from), centreOf(to)) : null,
+    tintDelayMs: 0,
   };
 }
 
-function compareShapes([before, after]: Pair<SceneShape>): ShapeStep {
+/** What goes on the spot goes first and what comes on the spot comes last, so neither meets what moves. */
+function compareShapes([before, after]: Pair<SceneShape>, isCrowded: boolean): ShapeStep {
   if (!before) {
-    const entrance = { ...after, ...centreOf(after.motion?.enterFrom ?? after) };
-    return shapeStep('appear', entrance, after, after.motion);
+    const enterFrom = after.motion?.enterFrom;
+    const timing = enterFrom || (after.look === 'element' && !isCrowded) ? 'whole' : 'last';
+    const entrance = { ...after, ...centreOf(enterFrom ?? after) };
+    return shapeStep('appear', entrance, after, { ...after.motion, timing });
   }
   if (!after) {
     const exitTo = before.motion?.exitTo;
     const exit = { ...before, ...centreOf(exitTo ?? before) };
-    return shapeStep('vanish', before, exit, exitTo ? {} : { timing: 'early' });
+    return shapeStep('vanish', before, exit, { timing: exitTo ? 'whole' : 'first' });
   }
   return shapeStep(isElsewhere(before, after) ? 'move' : 'highlight', before, after, after.motion);
 }
 
-function compareLinks([before, after]: Pair<Link>): LinkStep {
-  if (!before) return { ...timed('link', after), from: after, to: after };
-  if (!after) return { ...timed('unlink', before), from: before, to: before };
+function compareLinks([before, after]: Pair<Link>, shapes: Map<string, ShapeStep>): LinkStep {
+  const hasEndThatWill = (action: AnimationStep['action'], { ends = [] }: { ends?: string[] }): boolean =>
+    ends.some((id) => shapes.get(id)?.action === action);
+  if (!before) {
+    return {
+      ...timed('link', after, hasEndThatWill('appear', after) ? 'last' : 'whole'),
+      from: after,
+      to: after,
+    };
+  }
+  if (!after) {
+    const timing = hasEndThatWill('vanish', before) ? 'first' : 'whole';
+    return { ...timed('unlink', before, timing), from: before, to: before };
+  }
 
   // An undirected edge may be turned round, to be coloured or retracted from its other end.
   const isTurned = before.ends?.[0] === after.ends?.[1] && before.ends?.[1] === after.ends?.[0];
   const from = isTurned && after.ends ? { ...before, ends: after.ends } : before;
   const courseOf = ({ ends, course }: Link): string => JSON.stringify([ends, course]);
-  return { ...timed(courseOf(from) === courseOf(after) ? 'highlight' : 'move', after), from, to: after };
+  const action = from === after || courseOf(from) === courseOf(after) ? 'highlight' : 'move';
+  return { ...timed(action, after, 'whole'), from, to: after };
 }
-
-type Pair<T> = [T, T] | [T, undefined] | [undefined, T];
 
 function pairById<T extends { id: string }>(before: T[], after: T[]): Pair<T>[] {
   const earlier = new Map(before.map((item) => [item.id, item]));
@@ -112,15 +130,25 @@ function pairById<T extends { id: string }>(before: T[], after: T[]): Pair<T>[] 
   ];
 }
 
-const depthOf = ({ to, path }: ShapeStep): number => SHAPE_LOOKS.indexOf(to.look) * 2 + (path ? 1 : 0);
+/** Within a look, what travels passes over what stays, and what has a colour over what has none. */
+const depthOf = ({ to, path }: ShapeStep): number =>
+  SHAPE_LOOKS.indexOf(to.look) * 3 + (path ? 1 + Number(to.tone !== 'idle') : 0);
 
 export function diffScenes(before: Scene, after: Scene): Transition {
+  const pairs = pairById(before.shapes, after.shapes);
+  const isCrowded = pairs.some(([from, to]) => from && to?.look === 'element' && isElsewhere(from, to));
+  const shapes = pairs.map((pair) => compareShapes(pair, isCrowded));
+  const byId = new Map(shapes.map((step) => [step.to.id, step]));
+  const links = pairById(before.links, after.links).map((pair) => compareLinks(pair, byId));
+
+  // A colour that runs along a link turns the shape at its end only when it gets there.
+  for (const { from, to } of links) {
+    const reached = from.tone === 'idle' && to.tone !== 'idle' && to.ends && byId.get(to.ends[1]);
+    if (reached) reached.tintDelayMs = MOVE_MS - TINT_MS;
+  }
+
   return {
-    shapes: pairById(before.shapes, after.shapes)
-      .map(compareShapes)
-      .sort((first, second) => depthOf(first) - depthOf(second)),
-    links: pairById(before.links, after.links)
-      .map(compareLinks)
-      .sort((first, second) => Number(first.color !== 'idle') - Number(second.color !== 'idle')),
+    shapes: shapes.sort((first, second) => depthOf(first) - depthOf(second)),
+    links: links.sort((first, second) => Number(first.color !== 'idle') - Number(second.color !== 'idle')),
   };
 }

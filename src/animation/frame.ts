@@ -4,10 +4,11 @@ import type { Link, Shape, Tone } from './scene';
 
 /** A shape at one instant, in screen dp. */
 export interface Sprite extends Box {
-  /** What it is turning from and into; `blend` says how far its colour and label have turned. */
+  /** What it is turning from and into; `blend` says how far it has got, and `tint` how far its colour has. */
   from: Shape;
   to: Shape;
   blend: number;
+  tint: number;
   radius: number;
   fontSize: number;
   opacity: number;

@@ -42,6 +42,14 @@ export function boundsOf({ x, y, width, height }: Box): Bounds {
   return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
 }
 
+export function overlapOf(first: Box, second: Box): Size {
+  const [a, b] = [boundsOf(first), boundsOf(second)];
+  return {
+    width: Math.max(0, Math.min(a.right, b.right) - Math.max(a.left, b.left)),
+    height: Math.max(0, Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top)),
+  };
+}
+
 export function enclose(all: Bounds[]): Bounds {
   return all.reduce((outer, next) => ({
     left: Math.min(outer.left, next.left),

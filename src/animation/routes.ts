@@ -30,6 +30,9 @@ export function via(...corners: Point[]): Route {
   return (from, to) => roundCorners([from, ...corners, to], TURN_RADIUS * 2);
 }
 
+/** Sideways, then up or down into place. */
+export const acrossFirst: Route = (from, to) => via({ x: to.x, y: from.y })(from, to);
+
 /** `inRow` within a row; between the rows when a shape wraps from one row's end to the next's start. */
 export function wrapping(inRow: Route, columnPitch: number): Route {
   return (from, to) => {

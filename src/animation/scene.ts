@@ -27,8 +27,8 @@ export interface Motion {
   route?: Route;
   enterFrom?: Point;
   exitTo?: Point;
-  /** Set on two shapes when one must be out of the way before the other arrives. */
-  timing?: 'early' | 'late';
+  /** The part of the step that it takes, so that one shape is out of the way before another arrives. */
+  timing?: 'first' | 'early' | 'whole' | 'late' | 'last';
 }
 
 export interface SceneShape extends Shape {

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { interpolateColor, useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import type { Frame } from '@/animation/frame';
 import { isCanvasText } from '@/animation/lettering';
@@ -33,10 +33,10 @@ function Rider({ frame, shape: { id, label, look, width, fontSize }, copy }: Rid
       .sprites.filter(({ to }) => to.id === id)
       .at(copy);
     if (!sprite) return { opacity: 0 };
-    const ends = [sprite.from, sprite.to].map(({ tone }) => (tone === 'idle' ? idleColor : stateColor));
+    const { tone } = sprite.tint < 0.5 ? sprite.from : sprite.to;
     return {
       opacity: sprite.opacity,
-      color: ends[0] === ends[1] ? ends[1] : interpolateColor(sprite.blend, [0, 1], ends),
+      color: tone === 'idle' ? idleColor : stateColor,
       transform: [
         { translateX: sprite.x - boxWidth / 2 },
         { translateY: sprite.y - LINE_HEIGHT / 2 },
@@ -50,7 +50,11 @@ function Rider({ frame, shape: { id, label, look, width, fontSize }, copy }: Rid
       allowFontScaling={false}
       adjustsFontSizeToFit
       numberOfLines={1}
-      style={[styles.label, { width: boxWidth, fontFamily: fontFamily(locale, 'bold') }, placement]}
+      style={[
+        styles.label,
+        { width: boxWidth, maxWidth: boxWidth, fontFamily: fontFamily(locale, 'bold') },
+        placement,
+      ]}
     >
       {label}
     </Animated.Text>

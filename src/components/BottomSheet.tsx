@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslator } from '@/i18n/useTranslator';
@@ -46,7 +46,7 @@ export function BottomSheet({ title, subtitle, onClose, children, footer }: Bott
       <View style={[styles.frame, { paddingTop: insets.top + space.lg, paddingBottom: keyboard.overlap }]}>
         <View
           testID="scrim"
-          style={styles.scrim}
+          style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
@@ -75,8 +75,14 @@ export function BottomSheet({ title, subtitle, onClose, children, footer }: Bott
 }
 
 const useStyles = themedStyles(({ colors, borderWidth }) => ({
-  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  frame: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.scrim,
+  },
+
   sheet: {
     width: '100%',
     maxWidth: 560,

@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useTranslator } from '@/i18n/useTranslator';
 import { ExplanationScreen } from '@/screens/explanation/ExplanationScreen';
@@ -13,7 +13,7 @@ import { CatalogScreen } from '@/screens/home/CatalogScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { PreferencesScreen } from '@/screens/settings/PreferencesScreen';
 import { VisualizerScreen } from '@/screens/visualizer/VisualizerScreen';
-import { changePlace, type Place } from '@/store/session';
+import { changePlace } from '@/store/session';
 import { structureOf } from '@/structures';
 import { useReducedMotion, useTheme } from '@/theme/useTheme';
 
@@ -27,13 +27,10 @@ export function RootStack({ onReady }: { onReady: () => void }): ReactNode {
   const { isDark, colors } = useTheme();
   const reducedMotion = useReducedMotion();
   const container = useNavigationContainerRef<Routes>();
-  const place = useRef<Place>({ screen: 'Home' });
 
   const notePlace = (): void => {
     const route = container.getCurrentRoute();
-    const next: Place = { screen: route?.name ?? 'Home', ...route?.params };
-    changePlace(place.current, next);
-    place.current = next;
+    changePlace({ screen: route?.name ?? 'Home', ...route?.params });
   };
 
   const base = isDark ? DarkTheme : DefaultTheme;

@@ -1,3 +1,5 @@
+import { create } from 'zustand';
+
 import type { StructureKind } from '@/structures';
 
 import { noteArrival } from './ads';
@@ -19,13 +21,14 @@ export async function loadSavedData(): Promise<void> {
   resetForms();
 }
 
-export function changePlace(from: Place, to: Place): void {
+export const usePlace = create<Place>(() => ({ screen: 'Home' }));
+
+export function changePlace(to: Place): void {
+  const from = usePlace.getState();
+  usePlace.setState(to, true);
   const isHomecoming = from.screen === 'Visualizer' && to.screen === 'Home' && !isBusy();
-  if (to.kind !== from.kind) {
-    closePlayback();
-    withdrawUndoOffer();
-  } else if (to.screen !== 'Visualizer') {
-    pause();
-  }
+  if (to.kind !== from.kind) closePlayback();
+  else if (to.screen !== 'Visualizer') pause();
+  if (from.screen === 'Visualizer') withdrawUndoOffer();
   noteArrival(isHomecoming);
 }

@@ -30,7 +30,7 @@ function paintBadge(canvas: SkCanvas, kit: Kit, sprite: Sprite, tone: Tone, shar
 
 export function paintBadges(canvas: SkCanvas, kit: Kit, sprite: Sprite): void {
   'worklet';
-  const { from, to, blend } = sprite;
-  if (from.tone !== to.tone) paintBadge(canvas, kit, sprite, from.tone, 1 - blend);
-  paintBadge(canvas, kit, sprite, to.tone, from.tone === to.tone ? 1 : blend);
+  const { from, to, tint } = sprite;
+  if (from.tone !== to.tone) paintBadge(canvas, kit, sprite, from.tone, 1 - tint);
+  paintBadge(canvas, kit, sprite, to.tone, from.tone === to.tone ? 1 : tint);
 }

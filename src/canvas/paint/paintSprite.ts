@@ -52,11 +52,12 @@ function paintPointer(canvas: SkCanvas, kit: Kit, sprite: Sprite, color: Rgba): 
 
 function paintElement(canvas: SkCanvas, kit: Kit, sprite: Sprite): void {
   'worklet';
-  const { from, to, blend, opacity, scale, x, y, width, height } = sprite;
+  const { from, to, tint, opacity, scale, x, y, width, height } = sprite;
   const { fills, labels, border } = kit.inks;
-  const fill = mixColors(fills[from.tone], fills[to.tone], blend);
-  const label = mixColors(labels[from.tone], labels[to.tone], blend);
-  const glow = mix(Number(from.tone !== 'idle'), Number(to.tone !== 'idle'), blend);
+  const fill = mixColors(fills[from.tone], fills[to.tone], tint);
+  // Not blended: half-way, it would match the fill and could not be read.
+  const label = labels[tint < 0.5 ? from.tone : to.tone];
+  const glow = mix(Number(from.tone !== 'idle'), Number(to.tone !== 'idle'), tint);
   const outline = outlineOf(sprite, 0);
 
   if (glow > 0)

@@ -17,11 +17,13 @@ import { AdSlot } from '../shell/AdSlot';
 import { StructureCard } from './StructureCard';
 
 const FOUR_COLUMN_WIDTH = 940;
+/** On a phone on its side, pictures would push the names off the screen. */
+const PICTURE_HEIGHT = 500;
 
 export function CatalogScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const styles = useStyles();
   const { t } = useTranslator();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const textScale = useTextScale();
   // Two or four, never three, so that each group of four fills its rows.
   const columns = width < TABLET_WIDTH ? 1 : width < FOUR_COLUMN_WIDTH * textScale ? 2 : 4;
@@ -57,7 +59,7 @@ export function CatalogScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
                 <View key={structure.kind} style={{ width: `${100 / columns}%`, padding: gutter }}>
                   <StructureCard
                     structure={structure}
-                    hasPicture={columns > 1}
+                    hasPicture={columns > 1 && height >= PICTURE_HEIGHT}
                     onPress={() => navigation.navigate('Visualizer', { kind: structure.kind })}
                   />
                 </View>

@@ -53,7 +53,8 @@ const useStyles = themedStyles(({ colors }) => ({
   slot: { height: AD_SLOT_HEIGHT, justifyContent: 'center', borderTopWidth: 1, borderColor: colors.divider },
   banner: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
   label: {
-    paddingHorizontal: 3,
+    width: 22,
+    textAlign: 'center',
     paddingVertical: 2,
     borderRadius: radius.sm / 2,
     backgroundColor: colors.tile,

@@ -8,24 +8,36 @@ import { CircleAlertIcon, CircleCheckIcon } from '@/components/icons';
 import { Sentence } from '@/components/Sentence';
 import { ThemedIcon } from '@/components/ThemedIcon';
 import { Touchable } from '@/components/Touchable';
+import { useSafeFrame } from '@/components/useSafeFrame';
 import { useTranslator } from '@/i18n/useTranslator';
 import { useAnnouncement } from '@/platform/useAnnouncement';
 import { useBanner } from '@/store/ads';
+import { usePlace } from '@/store/session';
 import { dismissToast, useToast } from '@/store/toast';
 import { radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 
+import { controlsWidthIn } from '../visualizer/arrangement';
 import { AD_SLOT_HEIGHT } from './AdSlot';
 
 const SHOWN_MS = 5000;
 const ERROR_SHOWN_MS = 8000;
 
-/** Toasts sit just above the banner, over the drawer's edge, where they cover no control and no ad. */
+/** Toasts sit just above the banner, over the edge of the log, where they cover no control and no ad. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { t, plain } = useTranslator();
   const { toast } = useToast();
-  const bottom = useSafeAreaInsets().bottom + useBanner(({ Banner }) => (Banner ? AD_SLOT_HEIGHT : 0));
+  const { screen } = usePlace();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeFrame();
+  const hasBanner =
+    useBanner(({ Banner }) => Banner !== null) && (screen === 'Home' || screen === 'Visualizer');
+  const place = {
+    bottom: insets.bottom + (hasBanner ? AD_SLOT_HEIGHT : screen === 'Visualizer' ? 0 : space.sm),
+    right: insets.right,
+    width: screen === 'Visualizer' ? controlsWidthIn(frame) + 2 * space.md : frame.width,
+  };
   useAnnouncement(toast ? plain(toast.message) : undefined);
 
   useEffect(() => {
@@ -35,7 +47,7 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   return (
-    <View role="status" aria-live="polite" style={[styles.host, { bottom }]}>
+    <View role="status" aria-live="polite" style={[styles.host, place]}>
       {toast && (
         <Entrance key={toast.message.key} testID="toast" offset={space.md} style={styles.toast}>
           <View style={styles.words}>
@@ -62,8 +74,6 @@ export function ToastHost(): ReactNode {
 const useStyles = themedStyles(({ colors, borderWidth, isDark }) => ({
   host: {
     position: 'absolute',
-    left: 0,
-    right: 0,
     paddingHorizontal: space.sm,
     paddingBottom: 2,
     alignItems: 'center',

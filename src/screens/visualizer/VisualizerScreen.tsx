@@ -1,10 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clamp } from '@/animation/geometry';
 import { Screen } from '@/components/Screen';
+import { useSafeFrame } from '@/components/useSafeFrame';
 import type { ScreenProps } from '@/navigation/routes';
 import { useKeyboard } from '@/platform/useKeyboard';
 import { structureOf } from '@/structures';
@@ -12,7 +11,7 @@ import { useTextScale } from '@/theme/textScale';
 import { space } from '@/theme/tokens';
 
 import { AdSlot } from '../shell/AdSlot';
-import { arrange, type StudyTab } from './arrangement';
+import { arrange, controlsWidthIn, type StudyTab } from './arrangement';
 import { VisualizerContext } from './context';
 import { Fields } from './controls/Fields';
 import { OperationButtons } from './controls/OperationButtons';
@@ -30,15 +29,12 @@ export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNod
   const visualizer = useMemo(() => ({ structure: structureOf(kind), progress }), [kind, progress]);
   const [openTab, setOpenTab] = useState<StudyTab | null>(null);
 
-  const window = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const frame = useSafeFrame();
   const keyboard = useKeyboard();
   const textScale = useTextScale();
-  const width = window.width - insets.left - insets.right;
-  const height = window.height - insets.top - insets.bottom;
-  const layout = arrange({ width, height, textScale, isKeyboardUp: keyboard.isUp, openTab });
+  const layout = arrange({ ...frame, textScale, isKeyboardUp: keyboard.isUp, openTab });
   const { isSideBySide, study, playback, scrolls } = layout;
-  const controlsWidth = isSideBySide ? clamp(width * 0.36, 320, 420) : width - 2 * space.md;
+  const controlsWidth = controlsWidthIn(frame);
   usePlaybackEffects(keyboard.isUp);
 
   // On a phone on its side the drawing needs all the height, so playback joins the other controls.
@@ -62,7 +58,7 @@ export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNod
             <View style={[styles.pane, scrolls && !isSideBySide ? styles.grow : styles.fill]}>
               <Stage
                 hasNarration={layout.hasNarration}
-                isNarrow={(isSideBySide ? width - controlsWidth : width) < 560 * textScale}
+                isNarrow={frame.width - (isSideBySide ? controlsWidth : 0) < 560 * textScale}
                 keepsHeight={scrolls}
                 narrationButton={playback === 'shared' && <RowSwitch />}
               />

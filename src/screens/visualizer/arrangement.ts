@@ -1,5 +1,5 @@
-import type { Size } from '@/animation/geometry';
-import { TABLET_WIDTH } from '@/theme/tokens';
+import { clamp, type Size } from '@/animation/geometry';
+import { space, TABLET_WIDTH } from '@/theme/tokens';
 
 export type StudyTab = 'log' | 'code' | 'adjacency';
 
@@ -35,15 +35,22 @@ const SHORTEST_PHONE = 540;
 const ROOM_FOR_FIELDS = 610;
 const ROOM_FOR_OPERATIONS = 520;
 
+/** The top bar, playback and a banner, which a drawer beside the drawing leaves in view. */
+const AROUND_CORNER_DRAWER = 164;
+
+const isWide = ({ width, height }: Size): boolean => width > height && width >= 560;
+
+export const controlsWidthIn = (frame: Size): number =>
+  isWide(frame) ? clamp(frame.width * 0.39, 320, 420) : frame.width - 2 * space.md;
+
 export function arrange({ width, height, textScale, isKeyboardUp, openTab }: Circumstances): Arrangement {
-  const isSideBySide = width > height && width >= 560;
+  const isSideBySide = isWide({ width, height });
   const isTablet = Math.min(width, height) >= TABLET_WIDTH - (isSideBySide ? 40 : 0);
   const hasLargeText = textScale > LARGE_TEXT;
   const hasPanes = isTablet && !hasLargeText;
   const isDrawerDocked = !hasPanes && !isSideBySide && !isKeyboardUp && openTab !== null && openTab !== 'log';
-  const drawerHeight = isDrawerDocked
-    ? Math.min(224, height * 0.27) * textScale
-    : height * (isSideBySide ? 0.68 : 0.52);
+  const coveringHeight = isSideBySide ? height - AROUND_CORNER_DRAWER : height * 0.52;
+  const drawerHeight = isDrawerDocked ? Math.min(224, height * 0.27) * textScale : coveringHeight;
   const scrolls = hasLargeText || (!isKeyboardUp && height < (isSideBySide ? 300 : SHORTEST_PHONE));
   const spare = isDrawerDocked && !scrolls ? height - drawerHeight : Infinity;
   const sharesRow = !isSideBySide && !isDrawerDocked && !scrolls && height < TALL_PHONE;

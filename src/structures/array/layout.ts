@@ -2,6 +2,8 @@ import type { Box } from '@/animation/geometry';
 import { arc, wrapping } from '@/animation/routes';
 import type { Scene, SceneShape } from '@/animation/scene';
 
+import { formatNumber } from '@/i18n/message';
+
 import { ITEM_CAPACITY } from '../core/item';
 import type { LayoutContext, Snapshot } from '../core/structure';
 import { caption, itemShape, marker, slot } from '../layout/shapes';
@@ -49,7 +51,7 @@ export function layout(
     } else {
       const pointer = marker(
         'pointer',
-        `a[${cue.index}]`,
+        `a[${cue.index}]${cue.read === undefined ? '' : ` = ${formatNumber(cue.read)}`}`,
         { x: box.x, y: box.y - CELL.height / 2 - 4 },
         'down',
       );

@@ -16,6 +16,8 @@ export interface ArrayCue {
   index: number;
   /** A value held outside that slot. */
   held?: Item;
+  /** The value that has been read from it. */
+  read?: number;
 }
 
 export const say = messagesIn<typeof en.say>('array.say');

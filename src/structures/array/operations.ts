@@ -75,7 +75,7 @@ function* get({ cells }: ArrayState, { index }: Inputs): Script<ArrayCue> {
   const item = cells[index];
   if (!item) return refuseIndex(cells.length - 1);
   yield jumpTo(index, item);
-  yield { say: say('got', { index, value: item.value }), line: 'read', cue: { index } };
+  yield { say: say('got', { index, value: item.value }), line: 'read', cue: { index, read: item.value } };
 }
 
 function* set({ cells }: ArrayState, { index, value }: Inputs): Script<ArrayCue> {

@@ -7,6 +7,7 @@ import { valuesOf, type Item } from '../core/item';
 import type { Tones } from '../core/operation';
 import type { LayoutContext, Snapshot } from '../core/structure';
 import { outputStrip, stripHeight, type Strip } from '../layout/outputStrip';
+import { sapling } from '../layout/sapling';
 import { itemShape, slot, widthToHold } from '../layout/shapes';
 import { extentOf, tidyTree, type Branch } from '../layout/tidyTree';
 import {
@@ -23,6 +24,9 @@ import {
 import { visitorShapes } from './visitor';
 
 const SMALLEST_NODE = 32;
+const FLATTEST_NODE = 22;
+/** The least height between two levels in which a value can hover. */
+const HOVER_GAP = 24;
 const SIDE_ROOM = 20;
 const STRIP_GAP = 8;
 
@@ -58,6 +62,7 @@ export function layout(
   { state, tones, cue = {} }: Snapshot<Tree, TreeCue>,
   { viewport, translate }: LayoutContext,
 ): Scene {
+  if (!state.root) return sapling(VACANCY_ID);
   const { visitor, vacancy, copiedFrom, listed, isComplete } = cue;
   const available = usableSize(viewport);
   const nodes = inPreorder(state.root);
@@ -67,7 +72,7 @@ export function layout(
   const size = widthToHold(valuesOf(nodes), SMALLEST_NODE);
   const columnPitch = clamp(
     (available.width - size - 2 * SIDE_ROOM) / Math.max(1, columns),
-    size + 4,
+    size + 3,
     size * 2,
   );
   const treeWidth = columns * columnPitch + size;
@@ -80,30 +85,35 @@ export function layout(
   };
   const footer = listed ? STRIP_GAP + stripHeight(strip) : 0;
   // A traversal has no visitor between the levels, so they can close up to make room for its strip.
-  const levelGap = clamp((available.height - footer) / levels - size, listed ? 10 : 24, 34);
+  const leastGap = listed ? 10 : HOVER_GAP;
+  // The circles flatten to pills if that brings the whole tree into view.
+  const flattened = (available.height - footer + leastGap) / levels - leastGap;
+  const height = flattened >= FLATTEST_NODE ? Math.min(size, flattened) : size;
+  const levelGap = clamp((available.height - footer) / levels - height, leastGap, 36);
 
   const treeShapes = places.map(({ node: { id, item }, column, depth }) => {
     const box = {
       x: (column - middle) * columnPitch,
-      y: depth * (size + levelGap),
+      y: depth * (height + levelGap),
       width: size,
-      height: size,
+      height,
     };
     return item
-      ? itemShape(item, box, tones, { radius: size / 2 })
-      : slot(id, box, tones, { radius: size / 2 });
+      ? itemShape(item, box, tones, { radius: height / 2, motion: { timing: vacancy ? 'first' : 'whole' } })
+      : slot(id, box, tones, { radius: height / 2 });
   });
   const shapeOf = (id: string | undefined): SceneShape | undefined =>
     treeShapes.find((shape) => shape.id === id);
   const seats = places.map(({ node }) => node);
 
-  const treeBottom = (levels - 1) * (size + levelGap) + size / 2;
+  const treeBottom = (levels - 1) * (height + levelGap) + height / 2;
+  const spare = available.height - footer - treeBottom - height / 2;
   const halfWidth = Math.max(width, treeWidth) / 2;
   const room: Bounds = {
     left: -halfWidth,
     right: halfWidth,
-    top: -size / 2 - (listed ? 4 : levelGap),
-    bottom: treeBottom + footer,
+    top: -height / 2 - clamp(spare, 4, listed ? 4 : levelGap),
+    bottom: treeBottom + footer + clamp(spare - levelGap, 0, 8),
   };
 
   const host = shapeOf(visitor?.over);

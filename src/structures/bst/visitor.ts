@@ -1,6 +1,6 @@
 import { boundsOf, clamp, type Bounds } from '@/animation/geometry';
 import { MIN_FONT_SIZE, textWidth } from '@/animation/lettering';
-import { arc, via } from '@/animation/routes';
+import { via } from '@/animation/routes';
 import type { Motion, SceneShape } from '@/animation/scene';
 
 import type { Tones } from '../core/operation';
@@ -19,7 +19,12 @@ interface Surroundings {
 }
 
 function motionOf(width: number, { host, hostParent, original }: Surroundings): Motion {
-  if (original) return { enterFrom: original, route: arc(-host.width), exitTo: host };
+  if (original) {
+    const { top, right, bottom } = boundsOf(host);
+    const [beside, below] = [right + width / 2 + GAP * 2, bottom + width / 2 + GAP];
+    const route = via({ x: host.x, y: below + width }, { x: beside, y: below }, { x: beside, y: top - width / 2 });
+    return { enterFrom: original, route, exitTo: host };
+  }
   if (!hostParent) return {};
   const x = hostParent.x + Math.sign(host.x - hostParent.x) * ((host.width + width) / 2 + GAP * 2);
   return {
@@ -54,13 +59,7 @@ export function visitorShapes(
   if (comparison) {
     const box = { x: left + span - bubbleWidth / 2, y, width: bubbleWidth, height: Math.min(height, 20) };
     shapes.push(
-      element(
-        `comparison.${host.id}`,
-        comparison,
-        box,
-        {},
-        { look: 'bubble', radius: box.height / 2, motion: { timing: 'late' } },
-      ),
+      element(`comparison.${host.id}`, comparison, box, {}, { look: 'bubble', radius: box.height / 2 }),
     );
   }
   return shapes;

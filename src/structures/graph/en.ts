@@ -5,7 +5,7 @@ const loop = 'for each b in a’s list';
 
 export const en = {
   name: 'Graph',
-  summary: 'Nodes and the edges between them',
+  summary: 'Nodes joined by edges',
   emptyHint: 'Add a node to begin',
   companion: 'BFS / DFS',
   buttons: {

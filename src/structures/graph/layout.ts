@@ -63,7 +63,7 @@ export function layout(
   const chipHeight = chipHeightFor(viewport);
   const isEmpty = state.nodes.length === 0;
   const footer = isEmpty ? 0 : chipHeight + TITLE_HEIGHT + 2;
-  const size = clamp(Math.min(viewport.width, viewport.height - footer) / 7.5, 26, 64);
+  const size = clamp(Math.min(viewport.width, viewport.height - footer) / 7, isEmpty ? 36 : 26, 64);
   const inset = size / 2 + NODE_GAP;
   const area = {
     left: room.left + inset,
@@ -77,7 +77,12 @@ export function layout(
     const places = arrange(Array<null>(HINTED_NODES).fill(null), area, size);
     return {
       shapes: places.map((place, index) => slot(`hint.${index}`, { ...place, ...round }, tones, round)),
-      links: [],
+      links: places.map((_, index) => ({
+        id: `hint.${index}`,
+        look: 'dashed',
+        tone: 'idle',
+        ends: [`hint.${index}`, `hint.${(index + 1) % HINTED_NODES}`],
+      })),
       room,
     };
   }

@@ -1,8 +1,8 @@
 import { usableSize } from '@/animation/camera';
 import { boundsOf, clamp } from '@/animation/geometry';
 import { MIN_FONT_SIZE, textWidth } from '@/animation/lettering';
-import { arc, straight, via, type Route } from '@/animation/routes';
-import type { Link, Scene, SceneShape } from '@/animation/scene';
+import { acrossFirst, arc } from '@/animation/routes';
+import type { Link, Motion, Scene, SceneShape } from '@/animation/scene';
 import { formatNumber } from '@/i18n/message';
 
 import type { LayoutContext, Snapshot } from '../core/structure';
@@ -14,9 +14,6 @@ const WIDEST_PANEL = 300;
 const BUCKET_WIDTH = 30;
 const ARROW_LENGTH = 16;
 const INSET = 3;
-
-/** Along the chain first, then down into it. */
-const ontoChain: Route = (from, to) => via({ x: to.x, y: from.y })(from, to);
 
 const labelOf = ({ key, value }: Entry): string => (value === null ? key : `${key} : ${formatNumber(value)}`);
 
@@ -45,17 +42,19 @@ export function layout(
   const height = pitch - clamp(pitch - 19, 2, 5);
   const rowY = (row: number): number => tableTop + (row + 0.5) * pitch;
 
-  const pill = (entry: Entry, left: number, y: number, route: Route): SceneShape => {
+  const pill = (entry: Entry, left: number, y: number, motion: Motion): SceneShape => {
     const label = labelOf(entry);
     const pillWidth = Math.max(36, textWidth(label, MIN_FONT_SIZE) + 18);
     const box = { x: left + pillWidth / 2, y, width: pillWidth, height };
     return element(entry.id, label, box, tones, {
       radius: height / 2,
       fontSize: MIN_FONT_SIZE,
-      motion: { route },
+      motion,
     });
   };
 
+  // The spare row closes only once the key has left it.
+  const withRow: Motion = { timing: cue && !cue.probe ? 'last' : 'whole' };
   const rows = state.buckets.map((chain, bucket) => {
     const y = rowY(bucket < spareRow ? bucket : bucket + 1);
     const row = [
@@ -64,11 +63,12 @@ export function layout(
         String(bucket),
         { x: INSET + BUCKET_WIDTH / 2, y, width: BUCKET_WIDTH, height },
         tones,
+        { motion: withRow },
       ),
     ];
     chain.forEach((entry, index) => {
       const left = boundsOf(row[index]).right + ARROW_LENGTH;
-      row.push(pill(entry, left, y, tones[entry.id] === 'inserted' ? ontoChain : straight));
+      row.push(pill(entry, left, y, tones[entry.id] === 'inserted' ? { route: acrossFirst } : withRow));
     });
     return row;
   });
@@ -78,7 +78,7 @@ export function layout(
     : INSET + BUCKET_WIDTH + ARROW_LENGTH;
   const probe =
     cue?.probe &&
-    pill(cue.probe.entry, probeLeft, rowY(spareRow), over?.position === -1 ? arc(36) : straight);
+    pill(cue.probe.entry, probeLeft, rowY(spareRow), over?.position === -1 ? { route: arc(36) } : {});
   const table = rows.flat();
 
   return {

@@ -1,11 +1,12 @@
 import { usableSize } from '@/animation/camera';
 import { clamp, type Box } from '@/animation/geometry';
-import { arc, via } from '@/animation/routes';
+import { acrossFirst, arc } from '@/animation/routes';
 import type { Link, Scene, SceneShape } from '@/animation/scene';
 
 import { valuesOf, type Item } from '../core/item';
 import type { LayoutContext, Snapshot } from '../core/structure';
 import { outputStrip, stripHeight } from '../layout/outputStrip';
+import { sapling } from '../layout/sapling';
 import { caption, heading, itemShape, slot, widthToHold } from '../layout/shapes';
 import { extentOf, tidyTree, type Branch } from '../layout/tidyTree';
 import { cellOf, leftOf, parentOf, rightOf, say, type Heap, type HeapCue } from './model';
@@ -17,7 +18,8 @@ const CELL_GAP = 3;
 /** A row of the array with its indices beneath. */
 const ARRAY_ROW = CELL_HEIGHT + 18;
 const TITLE_HEIGHT = 20;
-const SECTION_GAP = 6;
+const SECTION_GAP = 12;
+const STRIP_GAP = 6;
 
 type Cells = (Item | undefined)[];
 
@@ -47,22 +49,24 @@ function treeView(
   // On a short canvas the circles flatten to pills, to keep both views in sight.
   const nodeHeight = clamp(height / levels - 10, 22, nodeWidth);
   const levelPitch = clamp((height - nodeHeight) / Math.max(1, levels - 1), nodeHeight + 12, nodeHeight + 24);
-  const columnPitch = clamp((width - nodeWidth - 30) / Math.max(1, columns), nodeWidth + 12, 68);
+  const columnPitch = clamp((width - nodeWidth - 24) / Math.max(1, columns), nodeWidth + 18, 68);
 
+  // A swapping pair pass each other; the last value goes up the gap between the root's two subtrees.
+  const route = cue?.pair ? arc(nodeWidth * 0.6) : via({ x: -middle * columnPitch, y: (levels - 1.5) * levelPitch });
   return places.flatMap(({ node: index, column, depth }) => {
     const box: Box = {
       x: (column - middle) * columnPitch,
-      y: depth * levelPitch + nodeHeight / 2,
+      y: depth * levelPitch,
       width: nodeWidth,
       height: nodeHeight,
     };
     const radius = nodeHeight / 2;
     const item = cells[index];
     const number = caption(`treeIndex.${index}`, String(index), box);
-    const motion = item && cue?.moving?.includes(item.id) ? { route: arc(nodeWidth * 0.6) } : undefined;
+    const motion = item && cue?.moving?.includes(item.id) ? { route } : undefined;
     return [
       slot(`seat.${index}`, box, tones, { radius }),
-      { ...number, x: box.x - (nodeWidth + number.width) / 2 - 3, y: box.y - 6 },
+      { ...number, x: box.x - (nodeWidth + number.width) / 2 - 3, y: box.y },
       ...(item ? [itemShape(item, box, tones, { radius, motion })] : []),
     ];
   });
@@ -78,13 +82,15 @@ function arrayView(
     const motion = item && cue?.moving?.includes(item.id) ? { route: arc(CELL_HEIGHT + 2) } : undefined;
     return [
       caption(`arrayIndex.${index}`, String(index), { x: box.x, y: box.y + CELL_HEIGHT / 2 + 9 }),
-      item ? itemShape(item, box, tones, { id: cellOf(item.id), motion }) : slot(`cell.${index}`, box, tones),
+      slot(`cell.${index}`, box, tones),
+ ...(item ? [itemShape(item, box, tones, { id: cellOf(item.id), motion })] : []),
     ];
   });
 }
 
 export function layout(snapshot: Snapshot<Heap, HeapCue>, { viewport, translate }: LayoutContext): Scene {
   const { state, tones, cue } = snapshot;
+  if (state.items.length + state.outputs.length === 0) return sapling('seat.0');
   const available = usableSize(viewport);
   const cells: Cells =
     cue?.isRootVacant || state.items.length === 0 ? [undefined, ...state.items] : state.items;
@@ -96,9 +102,9 @@ export function layout(snapshot: Snapshot<Heap, HeapCue>, { viewport, translate 
   const strip = { title: translate(say('outputs')), items: state.outputs, width };
   const titleHeight = available.height > 280 ? TITLE_HEIGHT : 0;
   const arrayHeight = titleHeight + Math.ceil(cells.length / columns) * ARRAY_ROW;
-  const footer = SECTION_GAP + arrayHeight + stripHeight(strip);
+  const header = state.outputs.length > 0 ? stripHeight(strip) + STRIP_GAP : 4;
 
-  const tree = treeView(cells, width, available.height - footer - 4, snapshot);
+  const tree = treeView(cells, width, available.height - header - SECTION_GAP - arrayHeight, snapshot);
   const arrayTop = Math.max(...tree.map(({ y, height }) => y + height / 2)) + SECTION_GAP;
   const arrayLeft = (-columns * cellPitch) / 2;
   const array = arrayView(
@@ -114,19 +120,19 @@ export function layout(snapshot: Snapshot<Heap, HeapCue>, { viewport, translate 
   if (titleHeight > 0)
     array.push(heading('array', translate(say('array')), { x: arrayLeft + 2, y: arrayTop + 9 }));
 
-  const stripTop = arrayTop + arrayHeight;
-  const roundTheSide = { route: via({ x: -width / 2, y: 16 }, { x: -width / 2, y: stripTop }) };
+  // The strip is above the tree, so the root gets there along its own level and passes nothing.
+  const stripTop = -tree[0].height / 2 - header;
   const outputs = outputStrip(
     strip,
     { x: -width / 2, y: stripTop },
     tones,
-    cue?.isRootVacant ? roundTheSide : undefined,
+    cue?.isRootVacant ? { route: acrossFirst } : undefined,
   );
 
   return {
     shapes: [...tree, ...array, ...outputs],
     links: edges(cells.length, cue?.pair),
-    room: { left: -width / 2, right: width / 2, top: -4, bottom: stripTop + stripHeight(strip) },
+    room: { left: -width / 2, right: width / 2, top: stripTop, bottom: arrayTop + arrayHeight },
     focus: tree.find(({ tone }) => tone === 'active' || tone === 'inserted'),
   };
 }

@@ -8,12 +8,12 @@ const relink = {
 
 export const en = {
   name: 'Linked list',
-  summary: 'Nodes joined by arrows',
+  summary: 'Each node points to the next',
   emptyHint: 'Add a value to begin',
   buttons: {
     insertHead: 'Insert head',
     insertTail: 'Insert tail',
-    insertAt: 'Insert at index',
+    insertAt: 'Insert at\u00a0index',
     deleteValue: 'Delete value',
     search: 'Search',
   },

@@ -53,9 +53,13 @@ export function layout(
     if (index >= items.length + (cue.isRaised ? 1 : 0)) shapes.push(slot(`slot.${index}`, box, tones));
   }
   if (top >= 0) shapes.push(marker('top', 'top', { x: -WALL_X - 24, y: rowBox(top).y }, 'right'));
+  const links = [bin(-rows * pitch)];
   if (cue.waiting) {
     const box = { ...rowBox(0), x: ITEM_WIDTH / 2 - HALF_WIDTH + 4, y: overheadY };
     shapes.push(itemShape(cue.waiting, box, tones));
+    // Drawn from the free place outwards, so that the value uses it up as it goes.
+    const course = overTheRim.route({ x: 0, y: rowBox(top).y }, { x: box.x + ITEM_WIDTH / 2, y: overheadY });
+    links.push({ id: 'wayIn', look: 'dashed', tone: 'inserted', course });
   }
 
   const strip = { title: translate(say('outputs')), items: outputs, width: HALF_WIDTH - STRIP_X };
@@ -70,7 +74,7 @@ export function layout(
 
   return {
     shapes,
-    links: [bin(-rows * pitch)],
+    links,
     room: { left: -HALF_WIDTH, right: HALF_WIDTH, top: -(rows + HEADROOM) * pitch, bottom: 6 },
     focus: rowBox(top),
   };

@@ -14,12 +14,12 @@ import { ModeSheet } from './ModeSheet';
 
 const GAP = 6;
 /** A button's borders and padding. */
-const FRAME = 9;
+const FRAME = 12;
 const VARIANTS: TextVariant[] = ['label', 'small', 'caption', 'tag'];
 
 /** The least width at which a label breaks only between words. */
 const widthFor = (label: string, fontSize: number): number =>
-  Math.max(44, ...label.split(/\s/).map((word) => textWidth(word, fontSize) + FRAME));
+  Math.max(44, ...label.split(/[ \n]/).map((word) => textWidth(word, fontSize) + FRAME));
 
 /** The largest text at which all the buttons fit on one row. Labels of two lines start smaller. */
 function variantFor(labels: string[], width: number): TextVariant {

@@ -7,7 +7,7 @@ import { useTranslator } from '@/i18n/useTranslator';
 import { useAnnouncement } from '@/platform/useAnnouncement';
 import { currentStep, stepCount, usePlayback, type Playback } from '@/store/playback';
 import { useTextScale } from '@/theme/textScale';
-import { space, typeScale } from '@/theme/tokens';
+import { space, typeScale, type TextVariant } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 
 import { useWorkspace } from '../context';
@@ -28,8 +28,9 @@ function sentenceOf(playback: Playback): Message | undefined {
 export function Narration({
   isLegendOpen,
   onLegendChange,
+  variant,
   children,
-}: LegendState & { children: ReactNode }): ReactNode {
+}: LegendState & { variant: TextVariant; children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { plain } = useTranslator();
   const wasUnreadable = useWorkspace((workspace) => workspace.wasUnreadable);
@@ -47,7 +48,7 @@ export function Narration({
 
   // Room for the longest sentence, so that the drawing is not resized from step to step.
   const textScale = useTextScale();
-  const minHeight = Math.ceil(2 * textScale) * typeScale.small.line * textScale + 12;
+  const minHeight = Math.ceil(2 * textScale) * typeScale[variant].line * textScale + 12;
 
   return (
     <View style={[styles.row, { minHeight }]}>
@@ -56,7 +57,7 @@ export function Narration({
         aria-live="polite"
         style={[styles.words, Boolean(children) && styles.besideButton]}
       >
-        {sentence && !isLegendOpen ? <Sentence message={sentence} /> : <Legend />}
+        {sentence && !isLegendOpen ? <Sentence message={sentence} variant={variant} /> : <Legend />}
       </View>
       {children}
     </View>

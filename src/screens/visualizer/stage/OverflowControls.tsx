@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { scaleToFit } from '@/animation/camera';
 import type { Bounds, Size } from '@/animation/geometry';
 import type { Direction } from '@/animation/scene';
+import { emptiestCorner } from '@/canvas/emptiestCorner';
 import type { TouchTarget } from '@/canvas/touchTargets';
 import type { PanZoom } from '@/canvas/usePanZoom';
 import { LocateFixedIcon, MaximizeIcon } from '@/components/icons';
@@ -14,6 +15,8 @@ import { radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 
 const SIDES: Direction[] = ['up', 'left', 'right', 'down'];
+
+const FOOTPRINT = { width: 160, height: 52 };
 
 interface OverflowControlsProps {
   targets: TouchTarget[];
@@ -28,14 +31,14 @@ export function OverflowControls({ targets, view, bounds, viewport }: OverflowCo
   const { t } = useTranslator();
   const whole = { x: 0, y: 0, scale: scaleToFit(bounds, viewport) };
 
-  // They take whichever right-hand corner has fewer elements in it.
-  const onTheRight = targets.filter(
-    ({ box, beyond }) => !beyond && box.x + box.width / 2 > viewport.width * 0.6,
+  const { isLeft, isTop } = emptiestCorner(
+    targets.map(({ box }) => box),
+    FOOTPRINT,
+    viewport,
   );
-  const inUpperHalf = onTheRight.filter(({ box }) => box.y < viewport.height / 2).length;
 
   return (
-    <View style={[styles.corner, inUpperHalf * 2 < onTheRight.length ? styles.upper : styles.lower]}>
+    <View style={[styles.corner, isTop ? styles.top : styles.bottom, isLeft ? styles.left : styles.right]}>
       <View testID="out-of-view" style={styles.counts}>
         {SIDES.map((side) => {
           const count = targets.filter(({ beyond }) => beyond === side).length;
@@ -65,13 +68,13 @@ export function OverflowControls({ targets, view, bounds, viewport }: OverflowCo
 const useStyles = themedStyles(({ colors }) => ({
   corner: {
     position: 'absolute',
-    right: space.xs,
-    flexDirection: 'row',
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  upper: { top: 0 },
-  lower: { bottom: 0 },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
+  left: { left: space.xs, flexDirection: 'row-reverse' },
+  right: { right: space.xs, flexDirection: 'row' },
   counts: { alignItems: 'flex-end', gap: 2, paddingVertical: space.xs, pointerEvents: 'none' },
   pill: { backgroundColor: colors.brand },
   round: { width: 32, height: 32, paddingHorizontal: 0, borderRadius: radius.pill },

@@ -23,7 +23,11 @@ export function Stage({ hasNarration, isNarrow, keepsHeight, narrationButton }: 
       <StageHeader isNarrow={isNarrow} isLegendOpen={isLegendOpen} onLegendChange={setLegendOpen} />
       <StageCanvas keepsHeight={keepsHeight} />
       {hasNarration && (
-        <Narration isLegendOpen={isLegendOpen} onLegendChange={setLegendOpen}>
+        <Narration
+          variant={isNarrow ? 'small' : 'body'}
+          isLegendOpen={isLegendOpen}
+          onLegendChange={setLegendOpen}
+        >
           {narrationButton}
         </Narration>
       )}

@@ -15,6 +15,8 @@ import { themedStyles } from '@/theme/useTheme';
 import { useVisualizer } from '../context';
 import { costText } from '../costText';
 
+const EN_SPACE = '\u2002';
+
 /** What was called and what it meant. */
 export function LogLine({ entry, numberOfLines }: { entry: LogEntry; numberOfLines?: number }): ReactNode {
   const styles = useStyles();
@@ -34,11 +36,11 @@ export function LogLine({ entry, numberOfLines }: { entry: LogEntry; numberOfLin
         <AppText variant="caption" weight="bold">
           {writeCall(structure, entry.op, summary.args)}
         </AppText>
-        {'  '}
+        {EN_SPACE}
         {isError && (
           <AppText variant="caption" weight="bold" color="error">
             {t('drawer.error')}
-            {'  '}
+            {EN_SPACE}
           </AppText>
         )}
         {plain(summary)}
