@@ -1,18 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { stored } from './payloads';
+
 /** What to put in the fields before an operation, and which of its modes to pick. */
 export type Entries = Partial<Record<'value' | 'index' | 'key' | 'a' | 'b' | 'mode', string | number>>;
-
-/** Structures as they are stored, from their payloads by kind. */
-export function stored(payloads: Record<string, object>): Record<string, string> {
-  const updatedAt = new Date().toISOString();
-  return Object.fromEntries(
-    Object.entries(payloads).map(([kind, payload]) => [
-      `nodori.structure.${kind}`,
-      JSON.stringify({ version: 1, kind, payload, updatedAt }),
-    ]),
-  );
-}
 
 /** Works the web build through its screen, for the browser tests, the screenshots and the benchmark. */
 export class App {

@@ -40,6 +40,17 @@ export const graphOf = (labels: string, pairs: string[]): object => ({
   edges: pairs.map(([a, b]) => ({ a, b })),
 });
 
+/** Structures as they are stored, from their payloads by kind. */
+export function stored(payloads: Record<string, object>): Record<string, string> {
+  const updatedAt = new Date().toISOString();
+  return Object.fromEntries(
+    Object.entries(payloads).map(([kind, payload]) => [
+      `nodori.structure.${kind}`,
+      JSON.stringify({ version: 1, kind, payload, updatedAt }),
+    ]),
+  );
+}
+
 /** A few elements in each structure. */
 export const TYPICAL: Record<string, object> = {
   stack: { items: [12, -4, 58, 5], outputs: [9, 31] },

@@ -79,18 +79,22 @@ function shapeStep(
   };
 }
 
-/** What goes on the spot goes first and what comes on the spot comes last, so neither meets what moves. */
+/**
+ * What goes on the spot goes first and what comes on the spot comes last, so neither meets what
+ * moves. Slots do the opposite, since they lie under it.
+ */
 function compareShapes([before, after]: Pair<SceneShape>, isCrowded: boolean): ShapeStep {
   if (!before) {
-    const enterFrom = after.motion?.enterFrom;
-    const timing = enterFrom || (after.look === 'element' && !isCrowded) ? 'whole' : 'last';
-    const entrance = { ...after, ...centreOf(enterFrom ?? after) };
-    return shapeStep('appear', entrance, after, { ...after.motion, timing });
+    const { look, motion } = after;
+    if (motion?.enterFrom)
+      return shapeStep('appear', { ...after, ...centreOf(motion.enterFrom) }, after, motion);
+    const timing = look === 'slot' ? 'first' : look === 'element' && !isCrowded ? 'whole' : 'last';
+    return shapeStep('appear', after, after, { timing });
   }
   if (!after) {
-    const exitTo = before.motion?.exitTo;
-    const exit = { ...before, ...centreOf(exitTo ?? before) };
-    return shapeStep('vanish', before, exit, { timing: exitTo ? 'whole' : 'first' });
+    const { look, motion } = before;
+    if (motion?.exitTo) return shapeStep('vanish', before, { ...before, ...centreOf(motion.exitTo) });
+    return shapeStep('vanish', before, before, { timing: look === 'slot' ? 'last' : 'first' });
   }
   return shapeStep(isElsewhere(before, after) ? 'move' : 'highlight', before, after, after.motion);
 }

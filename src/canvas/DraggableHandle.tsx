@@ -44,8 +44,14 @@ export function DraggableHandle({ grip, onDrop, onPress, ...props }: DraggablePr
 
   const tapOrDrag = useTapOrDrag(onPress);
   const drag = tapOrDrag.drag
-    .onUpdate(({ translationX, translationY }) => grip.set({ id, ...movedBy(translationX, translationY) }))
-    .onEnd(({ translationX, translationY }) => scheduleOnRN(onDrop, movedBy(translationX, translationY)));
+    .onUpdate(({ translationX, translationY }) => {
+      'worklet';
+      grip.set({ id, ...movedBy(translationX, translationY) });
+    })
+    .onEnd(({ translationX, translationY }) => {
+      'worklet';
+      scheduleOnRN(onDrop, movedBy(translationX, translationY));
+    });
 
   return (
     <GestureDetector gesture={drag}>

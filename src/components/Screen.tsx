@@ -21,7 +21,7 @@ const Glows = memo(function Glows({ colors }: { colors: string[] }): ReactNode {
           <RadialGradient key={color} id={id + index} cx={GLOWS[index].cx} cy={GLOWS[index].cy} r="75%">
             <Stop offset={0} stopColor={color} stopOpacity={GLOWS[index].opacity} />
             <Stop offset={0.5} stopColor={color} stopOpacity={GLOWS[index].opacity * 0.35} />
-<Stop offset={1} stopColor={color} stopOpacity={0} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
           </RadialGradient>
         ))}
       </Defs>

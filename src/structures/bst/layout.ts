@@ -72,7 +72,7 @@ export function layout(
   const size = widthToHold(valuesOf(nodes), SMALLEST_NODE);
   const columnPitch = clamp(
     (available.width - size - 2 * SIDE_ROOM) / Math.max(1, columns),
-    size + 3,
+    size + 2,
     size * 2,
   );
   const treeWidth = columns * columnPitch + size;

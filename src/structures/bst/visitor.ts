@@ -22,7 +22,11 @@ function motionOf(width: number, { host, hostParent, original }: Surroundings): 
   if (original) {
     const { top, right, bottom } = boundsOf(host);
     const [beside, below] = [right + width / 2 + GAP * 2, bottom + width / 2 + GAP];
-    const route = via({ x: host.x, y: below + width }, { x: beside, y: below }, { x: beside, y: top - width / 2 });
+    const route = via(
+      { x: host.x, y: below + width },
+      { x: beside, y: below },
+      { x: beside, y: top - width / 2 },
+    );
     return { enterFrom: original, route, exitTo: host };
   }
   if (!hostParent) return {};

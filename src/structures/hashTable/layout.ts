@@ -1,7 +1,7 @@
 import { usableSize } from '@/animation/camera';
 import { boundsOf, clamp } from '@/animation/geometry';
 import { MIN_FONT_SIZE, textWidth } from '@/animation/lettering';
-import { acrossFirst, arc } from '@/animation/routes';
+import { acrossFirst, straight, via } from '@/animation/routes';
 import type { Link, Motion, Scene, SceneShape } from '@/animation/scene';
 import { formatNumber } from '@/i18n/message';
 
@@ -14,6 +14,7 @@ const WIDEST_PANEL = 300;
 const BUCKET_WIDTH = 30;
 const ARROW_LENGTH = 16;
 const INSET = 3;
+const JUMP_CLEARANCE = 56;
 
 const labelOf = ({ key, value }: Entry): string => (value === null ? key : `${key} : ${formatNumber(value)}`);
 
@@ -76,9 +77,15 @@ export function layout(
   const probeLeft = over
     ? boundsOf(rows[over.bucket][over.position + 1]).left
     : INSET + BUCKET_WIDTH + ARROW_LENGTH;
+  // It jumps round the ends of the chains that it skips.
+  const reach = Math.max(
+    probeLeft,
+    ...rows.slice(0, spareRow).flatMap((row) => row.map((shape) => boundsOf(shape).right)),
+  );
+  const x = Math.min(reach + JUMP_CLEARANCE, width - JUMP_CLEARANCE);
+  const jump = { route: spareRow === 0 ? straight : via({ x, y: rowY(0) }, { x, y: rowY(spareRow) }) };
   const probe =
-    cue?.probe &&
-    pill(cue.probe.entry, probeLeft, rowY(spareRow), over?.position === -1 ? { route: arc(36) } : {});
+    cue?.probe && pill(cue.probe.entry, probeLeft, rowY(spareRow), over?.position === -1 ? jump : {});
   const table = rows.flat();
 
   return {

@@ -1,6 +1,6 @@
 import { usableSize } from '@/animation/camera';
 import { clamp, type Box } from '@/animation/geometry';
-import { acrossFirst, arc } from '@/animation/routes';
+import { acrossFirst, arc, via } from '@/animation/routes';
 import type { Link, Scene, SceneShape } from '@/animation/scene';
 
 import { valuesOf, type Item } from '../core/item';
@@ -49,10 +49,12 @@ function treeView(
   // On a short canvas the circles flatten to pills, to keep both views in sight.
   const nodeHeight = clamp(height / levels - 10, 22, nodeWidth);
   const levelPitch = clamp((height - nodeHeight) / Math.max(1, levels - 1), nodeHeight + 12, nodeHeight + 24);
-  const columnPitch = clamp((width - nodeWidth - 24) / Math.max(1, columns), nodeWidth + 18, 68);
+  const columnPitch = clamp((width - nodeWidth - 24) / Math.max(1, columns), nodeWidth + 12, 68);
 
   // A swapping pair pass each other; the last value goes up the gap between the root's two subtrees.
-  const route = cue?.pair ? arc(nodeWidth * 0.6) : via({ x: -middle * columnPitch, y: (levels - 1.5) * levelPitch });
+  const route = cue?.pair
+    ? arc(nodeWidth * 0.6)
+    : via({ x: -middle * columnPitch, y: (levels - 1.5) * levelPitch });
   return places.flatMap(({ node: index, column, depth }) => {
     const box: Box = {
       x: (column - middle) * columnPitch,
@@ -63,10 +65,12 @@ function treeView(
     const radius = nodeHeight / 2;
     const item = cells[index];
     const number = caption(`treeIndex.${index}`, String(index), box);
+    // An index too wide for the gap between two nodes goes over it.
+    const lift = number.width + 4 > columnPitch - nodeWidth ? nodeHeight / 2 + 2 : 0;
     const motion = item && cue?.moving?.includes(item.id) ? { route } : undefined;
     return [
       slot(`seat.${index}`, box, tones, { radius }),
-      { ...number, x: box.x - (nodeWidth + number.width) / 2 - 3, y: box.y },
+      { ...number, x: box.x - (nodeWidth + number.width) / 2 - 3, y: box.y - lift },
       ...(item ? [itemShape(item, box, tones, { radius, motion })] : []),
     ];
   });
@@ -82,8 +86,8 @@ function arrayView(
     const motion = item && cue?.moving?.includes(item.id) ? { route: arc(CELL_HEIGHT + 2) } : undefined;
     return [
       caption(`arrayIndex.${index}`, String(index), { x: box.x, y: box.y + CELL_HEIGHT / 2 + 9 }),
-      slot(`cell.${index}`, box, tones),
- ...(item ? [itemShape(item, box, tones, { id: cellOf(item.id), motion })] : []),
+      ...(!item || cue?.pair?.includes(index) ? [slot(`cell.${index}`, box, tones)] : []),
+      ...(item ? [itemShape(item, box, tones, { id: cellOf(item.id), motion })] : []),
     ];
   });
 }

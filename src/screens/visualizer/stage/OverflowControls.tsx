@@ -31,6 +31,7 @@ export function OverflowControls({ targets, view, bounds, viewport }: OverflowCo
   const { t } = useTranslator();
   const whole = { x: 0, y: 0, scale: scaleToFit(bounds, viewport) };
 
+  const isWhole = view.isOwn && (view.camera.scale <= whole.scale || !view.isOverflowing);
   const { isLeft, isTop } = emptiestCorner(
     targets.map(({ box }) => box),
     FOOTPRINT,
@@ -51,12 +52,12 @@ export function OverflowControls({ targets, view, bounds, viewport }: OverflowCo
       </View>
       <Touchable
         testID="see-whole"
-        aria-label={t(view.isOwn ? 'stage.follow' : 'stage.seeWhole')}
-        onPress={() => view.setCamera(view.isOwn ? null : whole)}
+        aria-label={t(isWhole ? 'stage.follow' : 'stage.seeWhole')}
+        onPress={() => view.setCamera(isWhole ? null : whole)}
         style={styles.button}
       >
         <Pill
-          icon={view.isOwn ? LocateFixedIcon : MaximizeIcon}
+          icon={isWhole ? LocateFixedIcon : MaximizeIcon}
           color="onBrand"
           style={[styles.pill, styles.round]}
         />

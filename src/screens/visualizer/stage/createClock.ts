@@ -32,8 +32,6 @@ export function createClock(progress: SharedValue<number>): PlaybackClock {
     const speed = speedOf(playback);
     const isNewTake = before !== undefined && take !== before.take;
     const isSameStep = !isNewTake && before?.position === position;
-    if (isSameStep && before?.status === status && before.approach === approach && speedOf(before) === speed)
-      return;
 
     const thisOrder = ++order;
     const unfinishedHold = isSameStep ? (holdLeft?.() ?? 0) : 0;

@@ -73,12 +73,14 @@ export function Drawer({ openTab, onChange, openHeight, isDocked, cornerWidth }:
   const { drag, onPress } = useTapOrDrag(() => onChange(openTab ? null : 'log'));
   const pull = drag
     .onChange(({ changeY }) => {
+      'worklet';
       if (!isPulling) scheduleOnRN(setPulling, true);
       height.set(clamp(height.get() - changeY, closedHeight, openHeight));
     })
-    .onEnd(({ velocityY }) =>
-      scheduleOnRN(release, height.get() - velocityY * FLICK > (closedHeight + openHeight) / 2),
-    );
+    .onEnd(({ velocityY }) => {
+      'worklet';
+      scheduleOnRN(release, height.get() - velocityY * FLICK > (closedHeight + openHeight) / 2);
+    });
 
   return (
     <>

@@ -1,0 +1,28 @@
+import { buildTimeline } from '@/animation/timeline';
+import { translators } from '@/i18n/translator';
+import { runExample } from '@/structures/core/example';
+import { isRefusal, runCalls } from '@/structures/core/runner';
+import { layOutAll } from '@/structures/layout/layOutAll';
+
+export const VIEWER = { reducedMotion: false, camera: null, grip: null };
+
+export const tracesOf = (structure, calls) =>
+  runCalls(structure, structure.empty(), calls).outcomes.filter((outcome) => !isRefusal(outcome));
+
+export function timelineOf(structure, snapshots, viewport, locale = 'en') {
+  const scenes = layOutAll(structure, snapshots, { viewport, translate: translators[locale].plain });
+  return buildTimeline(scenes, viewport);
+}
+
+/** Each operation as the app plays it: starting from the picture that the one before it left. */
+export function reelsOf(structure, calls, viewport, locale) {
+  let opening = { state: structure.empty(), tones: {} };
+  return tracesOf(structure, calls).map((trace) => {
+    const timeline = timelineOf(structure, [opening, ...trace.steps], viewport, locale);
+    opening = trace.steps.at(-1);
+    return { trace, timeline };
+  });
+}
+
+export const exampleTimelines = (structure, viewport) =>
+  structure.examples.map(({ id }) => timelineOf(structure, runExample(structure, id).steps, viewport));

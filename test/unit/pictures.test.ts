@@ -1,0 +1,142 @@
+import fc from 'fast-check';
+
+import { fitsReadably } from '@/animation/camera';
+import { sampleFrame } from '@/animation/sampleFrame';
+import { formatNumber } from '@/i18n/message';
+import { structureOf, STRUCTURES } from '@/structures';
+
+import { graphOf, listOf, pairsAmong, treeOf, upTo } from '../../dev/driver/payloads';
+import { anyCalls, runs } from '../support/arbitraries';
+import { crossings, faultsAtRest, jumps } from '../support/faults';
+import { reelsOf, timelineOf, VIEWER } from '../support/reels';
+
+const SMALL_PHONE = { width: 324, height: 260 };
+
+/** From a small phone with its keyboard up to a large tablet. */
+const anyCanvas = fc.oneof(
+  fc.constantFrom(
+    SMALL_PHONE,
+    { width: 324, height: 150 },
+    { width: 356, height: 410 },
+    { width: 463, height: 175 },
+  ),
+  fc.record({ width: fc.integer({ min: 284, max: 990 }), height: fc.integer({ min: 150, max: 860 }) }),
+);
+
+const FRAMES_PER_STEP = 10;
+
+/** Halves the time between two frames until what moves between them is shown to move by degrees. */
+function jumpsBetween(timeline, [start, before], [end, after]) {
+  const found = jumps(before, after, 16);
+  if (found.length === 0 || end - start < 0.001) return found;
+  const middle = [(start + end) / 2, sampleFrame(timeline, (start + end) / 2, VIEWER)];
+  return [
+    ...jumpsBetween(timeline, [start, before], middle),
+    ...jumpsBetween(timeline, middle, [end, after]),
+  ];
+}
+
+describe.each(STRUCTURES)('$kind', (structure) => {
+  const forEveryReel = (count, check) =>
+    fc.assert(
+      fc.property(anyCalls(structure), anyCanvas, fc.constantFrom('en', 'ja'), (calls, viewport, locale) =>
+        reelsOf(structure, calls, viewport, locale).forEach(check),
+      ),
+      runs(count),
+    );
+
+  test('every step is tidy: nothing overlaps, labels fit and are readable, arrows are attached', () => {
+    const isTree = ['bst', 'heap'].includes(structure.kind);
+    forEveryReel(16, ({ timeline }) => {
+      for (const step of timeline.shots.keys()) {
+        const frame = sampleFrame(timeline, step, VIEWER);
+        expect([...faultsAtRest(frame), ...(isTree ? crossings(frame) : [])]).toEqual([]);
+      }
+    });
+  });
+
+  test('nothing jumps, within an operation or from one to the next', () => {
+    forEveryReel(4, ({ timeline }, index, reels) => {
+      const frames = upTo(timeline.transitions.length * FRAMES_PER_STEP + 1)
+        .map((count) => count / FRAMES_PER_STEP)
+        .map((progress) => [progress, sampleFrame(timeline, progress, VIEWER)]);
+      expect(frames.slice(1).flatMap((frame, at) => jumpsBetween(timeline, frames[at], frame))).toEqual([]);
+      const previous = index === 0 ? frames[0][1] : sampleFrame(reels[index - 1].timeline, Infinity, VIEWER);
+      expect(jumps(previous, frames[0][1], 0.01)).toEqual([]);
+    });
+  });
+
+  test('the last frame shows the saved state', () => {
+    forEveryReel(8, ({ trace, timeline }) => {
+      expect(structure.encode(trace.steps.at(-1).state)).toEqual(structure.encode(trace.state));
+      const { sprites } = sampleFrame(timeline, trace.steps.length, VIEWER);
+      const shown = (id) => sprites.find(({ to, opacity }) => to.id === id && opacity === 1)?.to.label;
+      for (const { id, twinId = id, inputs } of structure.describe(trace.state)) {
+        const { a, key, value } = inputs;
+        const label = [a, key, value === undefined ? undefined : formatNumber(value)]
+          .filter(Boolean)
+          .join(' : ');
+        expect([shown(id), shown(twinId)]).toEqual([label, label]);
+      }
+    });
+  });
+
+  test('with reduced motion nothing changes place during a fade', () => {
+    forEveryReel(3, ({ timeline }) => {
+      const placesAt = (progress) => {
+        const { sprites, wires } = sampleFrame(timeline, progress, { ...VIEWER, reducedMotion: true });
+        return JSON.stringify([
+          sprites.map(({ x, y, width }) => [x, y, width]),
+          wires.map(({ points }) => points),
+        ]);
+      };
+      for (const step of timeline.transitions.keys()) {
+        expect(new Set([0.01, 0.4, 0.99].map((share) => placesAt(step + share))).size).toBe(1);
+      }
+    });
+  });
+});
+
+const WIDEST = upTo(12).map(() => -999);
+const stillOf = (kind, payload) => {
+  const still = { state: structureOf(kind).decode(payload), tones: {} };
+  return timelineOf(structureOf(kind), [still, still], SMALL_PHONE);
+};
+
+test.each([
+  ['stack', { items: WIDEST, outputs: WIDEST }],
+  ['queue', { items: WIDEST, outputs: WIDEST }],
+  ['array', { items: WIDEST }],
+  ['linkedList', listOf(WIDEST)],
+  ['heap', { items: WIDEST, mode: 'min' }],
+  ['bst', treeOf([8, 4, 12, 2, 6, 10, 14, 1, 3, 5, 7, 9, 11, 13, 15].map((value) => value - 1000))],
+  ['graph', graphOf('ABCDEFGHIJ', pairsAmong('ABCDEFGHIJ'))],
+])('the widest %s fits a small phone whole', (kind, payload) => {
+  const timeline = stillOf(kind, payload);
+  expect(fitsReadably(timeline.shots[1].bounds, SMALL_PHONE)).toBe(true);
+  expect(faultsAtRest(sampleFrame(timeline, 1, VIEWER))).toEqual([]);
+});
+
+test('an only child sits clearly to its own side', () => {
+  const { sprites } = sampleFrame(stillOf('bst', treeOf([10, 90, 20])), 1, VIEWER);
+  const [root, right, left] = ['10', '90', '20'].map((label) => sprites.find(({ to }) => to.label === label));
+  expect(right.x - root.x).toBeGreaterThan(root.width / 2);
+  expect(right.x - left.x).toBeGreaterThan(root.width / 2);
+});
+
+test.each([
+  ['bst', upTo(15).map((value) => ({ op: 'insert', value }))],
+  [
+    'hashTable',
+    upTo(12).map((index) => ({ op: 'put', key: `WWWWWWW${String.fromCharCode(33 + index * 8)}` })),
+  ],
+])('the view follows the new element down the longest %s', (kind, calls) => {
+  const { timeline, trace } = reelsOf(structureOf(kind), calls, SMALL_PHONE).at(-1);
+  expect(fitsReadably(timeline.shots.at(-1).bounds, SMALL_PHONE)).toBe(false);
+  for (const index of trace.steps.keys()) {
+    const { x, y } = sampleFrame(timeline, index + 1, VIEWER).sprites.find(
+      ({ to }) => to.tone === 'inserted',
+    );
+    expect(Math.min(x, y, SMALL_PHONE.width - x, SMALL_PHONE.height - y)).toBeGreaterThan(10);
+  }
+});
