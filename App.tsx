@@ -2,9 +2,11 @@ import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { engine } from '@/canvas/Easel';
+import { loadEngine } from '@/canvas/Easel';
+import { loadLaterScreens } from '@/navigation/laterScreens';
 import { RootStack } from '@/navigation/RootStack';
 import { keepForOffline } from '@/platform/keepForOffline';
+import { forgetFailedLoads } from '@/platform/loadOnce';
 import { SystemBars } from '@/platform/SystemBars';
 import { CrashScreen } from '@/screens/shell/CrashScreen';
 import { Surroundings } from '@/screens/shell/Surroundings';
@@ -17,8 +19,13 @@ void preventAutoHideAsync();
 
 function onFirstScreen(): void {
   hideSplash();
-  // The canvas engine loads behind Home. If that fails, the first drawing offers to try again.
-  engine.load().then(keepForOffline, keepForOffline);
+  // The rest loads behind Home. If that fails, the first screen to need it offers to try again.
+  void Promise.allSettled([loadLaterScreens(), loadEngine()]).then(keepForOffline);
+}
+
+function startOver(): void {
+  closePlayback();
+  forgetFailedLoads();
 }
 
 export function App(): ReactNode {
@@ -29,7 +36,7 @@ export function App(): ReactNode {
   return (
     <Surroundings locale={locale}>
       <SystemBars />
-      <ErrorBoundary FallbackComponent={CrashScreen} onError={hideSplash} onReset={closePlayback}>
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={hideSplash} onReset={startOver}>
         <RootStack onReady={onFirstScreen} />
         <ToastHost />
       </ErrorBoundary>

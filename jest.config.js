@@ -30,6 +30,7 @@ const project = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...project('ios'),

@@ -19,9 +19,12 @@ const readUnwrapped = (file: string): string =>
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .join('\n\n');
 
-function licenceOf(name: string): Licence {
-  const folder = `node_modules/${name}`;
-  const { license } = JSON.parse(readFileSync(`${folder}/package.json`, 'utf8')) as { license: string };
+function licenceOf(path: string): Licence {
+  const folder = `node_modules/${path}`;
+  const { name, license } = JSON.parse(readFileSync(`${folder}/package.json`, 'utf8')) as {
+    name: string;
+    license: string;
+  };
   const file = readdirSync(folder).find((entry) => /^licen[cs]e/i.test(entry));
   return {
     name,
@@ -37,5 +40,8 @@ export function collectLicences(): Licence[] {
     licence: 'OFL-1.1',
     text: readUnwrapped(`node_modules/@expo-google-fonts/${folder}/LICENSE_FONT`),
   }));
-  return [...fonts, ...[...Object.keys(dependencies), ...indirect].sort().map(licenceOf)];
+  const packages = new Map(
+    [...Object.keys(dependencies), ...indirect].map(licenceOf).map((each) => [each.name, each]),
+  );
+  return [...fonts, ...[...packages.values()].sort((a, b) => a.name.localeCompare(b.name))];
 }

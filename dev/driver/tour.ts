@@ -14,8 +14,7 @@ export async function tour(app: App, look: (name: string) => Promise<void>): Pro
   await show('empty', 'card-heap');
   await show('examples', 'open-examples');
   await app.tap('example-upHeap');
-  await app.press('Home');
-  for (const _ of [1, 2, 3]) await app.press('ArrowRight');
+  for (const key of ['Home', 'ArrowRight', 'ArrowRight', 'ArrowRight']) await app.press(key);
   await show('paused with toast');
   await app.press('End');
   await show('explanation', 'open-explanation');

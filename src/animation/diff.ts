@@ -58,7 +58,9 @@ type Pair<T> = [T, T] | [T, undefined] | [undefined, T];
 
 const isElsewhere = (from: Point, to: Point): boolean => distance(from, to) > 0.01;
 const centreOf = ({ x, y }: Point): Point => ({ x, y });
-const withoutMotion = ({ motion: _, ...shape }: SceneShape): Shape => shape;
+/** A motion holds functions, which cannot go to the UI thread. */
+const withoutMotion = (shape: SceneShape): SceneShape =>
+  shape.motion ? { ...shape, motion: undefined } : shape;
 
 function timed(action: AnimationStep['action'], target: Shape | Link, timing: Timing): AnimationStep {
   return { targetIds: [target.id], color: target.tone, action, ...TIMINGS[timing] };
@@ -99,6 +101,16 @@ function compareShapes([before, after]: Pair<SceneShape>, isCrowded: boolean): S
   return shapeStep(isElsewhere(before, after) ? 'move' : 'highlight', before, after, after.motion);
 }
 
+function haveSameCourse({ ends, course = [] }: Link, other: Link): boolean {
+  const otherCourse = other.course ?? [];
+  return (
+    ends?.[0] === other.ends?.[0] &&
+    ends?.[1] === other.ends?.[1] &&
+    course.length === otherCourse.length &&
+    !course.some((point, index) => isElsewhere(point, otherCourse[index]))
+  );
+}
+
 function compareLinks([before, after]: Pair<Link>, shapes: Map<string, ShapeStep>): LinkStep {
   const hasEndThatWill = (action: AnimationStep['action'], { ends = [] }: { ends?: string[] }): boolean =>
     ends.some((id) => shapes.get(id)?.action === action);
@@ -117,8 +129,8 @@ function compareLinks([before, after]: Pair<Link>, shapes: Map<string, ShapeStep
   // An undirected edge may be turned round, to be coloured or retracted from its other end.
   const isTurned = before.ends?.[0] === after.ends?.[1] && before.ends?.[1] === after.ends?.[0];
   const from = isTurned && after.ends ? { ...before, ends: after.ends } : before;
-  const courseOf = ({ ends, course }: Link): string => JSON.stringify([ends, course]);
-  const action = from === after || courseOf(from) === courseOf(after) ? 'highlight' : 'move';
+
+  const action = haveSameCourse(from, after) ? 'highlight' : 'move';
   return { ...timed(action, after, 'whole'), from, to: after };
 }
 

@@ -35,7 +35,7 @@ export function mixPoints(from: Point, to: Point, share: number): Point {
 
 export function distance(from: Point, to: Point): number {
   'worklet';
-  return Math.hypot(to.x - from.x, to.y - from.y);
+  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
 
 export function boundsOf({ x, y, width, height }: Box): Bounds {

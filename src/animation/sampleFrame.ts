@@ -22,7 +22,7 @@ function transitionAt({ transitions }: Timeline, progress: number): number {
   return clamp(Math.ceil(progress) - 1, 0, transitions.length - 1);
 }
 
-export function cameraAt(timeline: Timeline, progress: number, own: Camera | null): Camera {
+function cameraAt(timeline: Timeline, progress: number, own: Camera | null): Camera {
   'worklet';
   const index = transitionAt(timeline, progress);
   return mixCameras(

@@ -4,9 +4,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Problem } from '@/components/Problem';
 import { useTranslator } from '@/i18n/useTranslator';
+import { forgetFailedLoads } from '@/platform/loadOnce';
 import { useTheme } from '@/theme/useTheme';
-
-import { engine } from './Easel';
 
 function CanvasProblem({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslator();
@@ -21,7 +20,7 @@ export function CanvasBoundary({ children }: { children: ReactNode }): ReactNode
     <ActivityIndicator aria-label={t('stage.loading')} color={colors.brand} style={StyleSheet.absoluteFill} />
   );
   return (
-    <ErrorBoundary FallbackComponent={CanvasProblem} onReset={engine.forgetFailure}>
+    <ErrorBoundary FallbackComponent={CanvasProblem} onReset={forgetFailedLoads}>
       <Suspense fallback={loading}>{children}</Suspense>
     </ErrorBoundary>
   );

@@ -1,35 +1,35 @@
-import { use, useLayoutEffect, useMemo, useReducer, useRef, type ReactNode } from 'react';
+import { use, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useAnimatedReaction } from 'react-native-reanimated';
 
 import type { Frame } from '@/animation/frame';
+import { loadOnce } from '@/platform/loadOnce';
 import { useTheme } from '@/theme/useTheme';
 
 import type { EaselProps } from './easelProps';
-import { loadOnce } from './loading';
 import { makeKit } from './paint/kit';
 
-export const engine = loadOnce(async () => (await import('./web/startEngine')).startEngine());
+export const loadEngine = loadOnce(async () => (await import('./web/startEngine')).startEngine());
 
 /**
  * Skia's own web view shifts colours, needs WebGL, leaks on every mount and never stops drawing,
  * so the web build paints the same pictures on a surface of its own.
  */
 export function Easel({ frame, size: { width, height } }: EaselProps): ReactNode {
-  const { brushes, lendSurface } = use(engine.load());
+  const { brushes, openSurface } = use(loadEngine());
   const theme = useTheme();
   const kit = useMemo(() => makeKit(brushes, theme), [brushes, theme]);
   const { showBoundary } = useErrorBoundary();
-  const [losses, noteLoss] = useReducer((count: number) => count + 1, 0);
-  const holder = useRef<HTMLDivElement>(null);
+
+  const element = useRef<HTMLCanvasElement>(null);
   const paint = useRef<(frame: Frame) => void>(null);
 
   useLayoutEffect(() => {
-    const surface = lendSurface({ width, height }, noteLoss);
-    holder.current?.append(surface.element);
+    if (!element.current) return undefined;
+    const surface = openSurface(element.current, { width, height }, kit);
     paint.current = (next) => {
       try {
-        surface.show(kit, next);
+        surface.show(next);
       } catch (error) {
         showBoundary(error);
       }
@@ -37,14 +37,14 @@ export function Easel({ frame, size: { width, height } }: EaselProps): ReactNode
     paint.current(frame.get());
     return () => {
       paint.current = null;
-      surface.giveBack();
+      surface.close();
     };
-  }, [lendSurface, width, height, kit, frame, showBoundary, losses]);
+  }, [openSurface, width, height, kit, frame, showBoundary]);
 
   useAnimatedReaction(
     () => frame.get(),
     (next) => paint.current?.(next),
   );
 
-  return <div ref={holder} style={{ width, height }} />;
+  return <canvas ref={element} style={{ width, height }} />;
 }

@@ -9,7 +9,7 @@ import { ThemedIcon } from './ThemedIcon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** `main` is the one lime action on a screen; `running` marks the operation being played. */
-export type Emphasis = 'main' | 'plain' | 'soft' | 'running' | 'danger';
+type Emphasis = 'main' | 'plain' | 'soft' | 'running' | 'danger';
 
 const LABEL_COLORS: Record<Emphasis, TextColor> = {
   main: 'ink',

@@ -1,6 +1,5 @@
 // One by one, because the package's index would bundle every icon.
 export { default as ArrowUpRightIcon } from 'lucide-react-native/icons/arrow-up-right';
-export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-down';
 export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';

@@ -7,10 +7,10 @@ import { ja } from './ja';
 import { formatNumber, type Locale, type Message, type MessageArgs } from './message';
 
 type Texts = typeof en;
-export type TextKey = { [Group in keyof Texts]: `${Group}.${keyof Texts[Group] & string}` }[keyof Texts];
+type TextKey = { [Group in keyof Texts]: `${Group}.${keyof Texts[Group] & string}` }[keyof Texts];
 
 /** A stretch of a sentence in one weight. */
-export interface Run {
+interface Run {
   text: string;
   isBold: boolean;
 }
@@ -37,10 +37,18 @@ function createTranslator(locale: Locale): Translator {
     return typeof arg === 'number' ? formatNumber(arg) : arg;
   };
 
+  // Remembered, because a look-up is slow beside the render that needs it.
+  const templates = new Map<string, unknown>();
+  const templateOf = (key: string, count: number | undefined): unknown => {
+    const name = `${count} ${key}`;
+    if (!templates.has(name)) templates.set(name, i18n.t(key, { locale, count, defaultValue: '' }));
+    return templates.get(name);
+  };
+
   const runs = ({ key, args = {} }: Message): Run[] => {
     const count = typeof args.count === 'number' ? args.count : undefined;
     // A stored log can name any key, so the lookup may find a whole group, or nothing.
-    const template: unknown = i18n.t(key, { locale, count, defaultValue: '' });
+    const template = templateOf(key, count);
     if (typeof template !== 'string') return [];
     return template
       .split('**')

@@ -8,19 +8,20 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { useTranslator } from '@/i18n/useTranslator';
-import { ExplanationScreen } from '@/screens/explanation/ExplanationScreen';
 import { CatalogScreen } from '@/screens/home/CatalogScreen';
-import { AboutScreen } from '@/screens/settings/AboutScreen';
-import { PreferencesScreen } from '@/screens/settings/PreferencesScreen';
-import { VisualizerScreen } from '@/screens/visualizer/VisualizerScreen';
 import { changePlace } from '@/store/session';
 import { structureOf } from '@/structures';
 import { useReducedMotion, useTheme } from '@/theme/useTheme';
 
+import { laterScreen } from './laterScreens';
 import { linking } from './linking';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
+const VisualizerScreen = laterScreen('VisualizerScreen');
+const ExplanationScreen = laterScreen('ExplanationScreen');
+const PreferencesScreen = laterScreen('PreferencesScreen');
+const AboutScreen = laterScreen('AboutScreen');
 
 export function RootStack({ onReady }: { onReady: () => void }): ReactNode {
   const { t, locale } = useTranslator();

@@ -11,7 +11,7 @@ import type { Snapshot } from '@/structures/core/structure';
 import { useSettings } from './settings';
 
 /** What the canvas plays. Its result is already saved, so playing it changes nothing. */
-export interface Reel {
+interface Reel {
   kind: StructureKind;
   /** The picture before, then one for each step. */
   snapshots: Snapshot[];

@@ -41,3 +41,9 @@ export async function elementColours(app) {
   }
   return colours;
 }
+
+/** How many pixels differ in opacity between two pictures, beyond the smoothing of an edge. */
+export function differingPixels(...dataURLs) {
+  const [first, second] = dataURLs.map((url) => PNG.sync.read(Buffer.from(url.split(',')[1], 'base64')).data);
+  return first.filter((byte, at) => at % 4 === 3 && Math.abs(byte - second[at]) > 64).length;
+}

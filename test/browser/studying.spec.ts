@@ -1,6 +1,7 @@
 import { boxOf, centreOf } from '../../dev/driver/app';
 import { graphOf, KINDS, treeOf, TYPICAL, upTo } from '../../dev/driver/payloads';
 import { expect, openFrozen, SMALL_PHONE, test } from './fixtures';
+import { differingPixels } from './pixels';
 
 test.describe('a new user on a small phone', () => {
   test.use({ viewport: SMALL_PHONE, build: 'dist/preview' });
@@ -39,6 +40,32 @@ test.describe('a new user on a small phone', () => {
     expect(await page.evaluate(() => window.taps)).toBe(8);
   });
 });
+
+for (const kind of KINDS) {
+  test(`playing the ${kind} leaves no trace of earlier frames`, async ({ app, page }) => {
+    const pixels = () =>
+      app
+        .get('canvas')
+        .locator('canvas')
+        .evaluate((canvas) => canvas.toDataURL());
+    await openFrozen(app, kind);
+    await app.tap('watch-example');
+    await app.tap('speed');
+    await expect(async () => {
+      await page.clock.runFor(2000);
+      expect(await app.get('reset').isEnabled()).toBe(true);
+    }).toPass({ intervals: [0] });
+    const played = await pixels();
+
+    // A change of theme paints everything afresh.
+    await page.clock.resume();
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      await expect(page.locator('html')).toHaveAttribute('data-appearance', colorScheme);
+    }
+    expect(differingPixels(played, await pixels())).toBe(0);
+  });
+}
 
 test('a change of speed takes effect in the middle of a step', async ({ app, page }) => {
   await openFrozen(app, 'graph');

@@ -11,7 +11,7 @@ import { TYPICAL, upTo } from '../../dev/driver/payloads';
 import { stored } from '../standIns/storage';
 import { launchApp, layOutCanvas, tap } from './launchApp';
 
-jest.mock('@/canvas/Easel', () => ({ Easel: jest.fn(() => null), engine: { load: async () => {} } }));
+jest.mock('@/canvas/Easel', () => ({ Easel: jest.fn(() => null), loadEngine: async () => {} }));
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));

@@ -22,8 +22,7 @@ jest.mock('expo-haptics', () => ({
 }));
 
 // Jest has no asset server, so the canvas font is read from its package.
-jest.mock('@/canvas/loading', () => ({
-  ...jest.requireActual('@/canvas/loading'),
+jest.mock('@/canvas/loadBrushes', () => ({
   async loadBrushes(skia) {
     const file = require.resolve('@expo-google-fonts/plus-jakarta-sans/700Bold/PlusJakartaSans_700Bold.ttf');
     const data = skia.Skia.Data.fromBytes(jest.requireActual('node:fs').readFileSync(file));

@@ -1,7 +1,7 @@
 import * as skia from '@shopify/react-native-skia';
 
 import { sampleFrame } from '@/animation/sampleFrame';
-import { engine } from '@/canvas/Easel';
+import { loadEngine } from '@/canvas/Easel';
 import { makeKit } from '@/canvas/paint/kit';
 import { paintFrame, recordFrame } from '@/canvas/paint/paintFrame';
 import { STRUCTURES } from '@/structures';
@@ -38,7 +38,7 @@ describe.each(STRUCTURES)('$kind', (structure) => {
   });
 
   test('is painted in its state colours', async () => {
-    const kit = makeKit(await engine.load(), washi);
+    const kit = makeKit(await loadEngine(), washi);
     const canvas = skia.Skia.Surface.Make(VIEWPORT.width, VIEWPORT.height).getCanvas();
     const frame = sampleFrame(exampleTimelines(structure, VIEWPORT)[0], Infinity, VIEWER);
     paintFrame(canvas, kit, frame);

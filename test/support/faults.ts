@@ -18,7 +18,7 @@ function gapBetween(a, b) {
 const gapToPoint = (sprite, { x, y }) => gapBetween(sprite, { x, y, width: 0, height: 0, radius: 0 });
 
 function overlaps({ sprites }) {
-  const solid = sprites.filter(({ to }) => to.look !== 'slot' && to.look !== 'panel');
+  const solid = sprites.filter(({ to }) => to.label !== '');
   return pairsOf(solid)
     .filter(([a, b]) => gapBetween(a, b) < -TOLERANCE)
     .map(([a, b]) => `${nameOf(a)} overlaps ${nameOf(b)}`);
@@ -68,7 +68,7 @@ export function crossings({ wires }) {
 export function jumps(before, after, reach) {
   const partsOf = ({ sprites, wires }) =>
     new Map([
-      ...sprites.map((sprite) => [nameOf({ to: { ...sprite.to, label: '' } }), sprite]),
+      ...sprites.map((sprite) => [`shape ${sprite.to.id}`, sprite]),
       // An edge may be turned round, so its middle stands for it.
       ...wires.map(({ link, points: [start, ...rest], opacity }) => {
         const end = rest.at(-1);

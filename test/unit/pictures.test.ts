@@ -42,7 +42,8 @@ describe.each(STRUCTURES)('$kind', (structure) => {
       fc.property(anyCalls(structure), anyCanvas, fc.constantFrom('en', 'ja'), (calls, viewport, locale) =>
         reelsOf(structure, calls, viewport, locale).forEach(check),
       ),
-      runs(count),
+      // Shrinking a failure here would take minutes.
+      { ...runs(count), endOnFailure: true },
     );
 
   test('every step is tidy: nothing overlaps, labels fit and are readable, arrows are attached', () => {

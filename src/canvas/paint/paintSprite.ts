@@ -58,15 +58,15 @@ function paintElement(canvas: SkCanvas, kit: Kit, sprite: Sprite): void {
   // Not blended: half-way, it would match the fill and could not be read.
   const label = labels[tint < 0.5 ? from.tone : to.tone];
   const glow = mix(Number(from.tone !== 'idle'), Number(to.tone !== 'idle'), tint);
-  const outline = outlineOf(sprite, 0);
 
   if (glow > 0)
     canvas.drawRRect(outlineOf(sprite, HALO * scale), dip(kit.fill, fill, opacity * glow * HALO_OPACITY));
-  canvas.drawRRect(outline, dip(kit.fill, fill, opacity));
-  canvas.drawRRect(outline, dip(kit.band, border, opacity, BORDER));
+  // The border is a fill too, which costs far less than a stroke. It fades first, so as not to show through.
+  canvas.drawRRect(outlineOf(sprite, BORDER / 2), dip(kit.fill, border, opacity ** 4));
+  canvas.drawRRect(outlineOf(sprite, -BORDER / 2), dip(kit.fill, fill, opacity));
   if (to.pointerCell) {
     const divider = x + width / 2 - to.pointerCell * scale;
-    canvas.drawLine(divider, y - height / 2, divider, y + height / 2, kit.band);
+    canvas.drawLine(divider, y - height / 2, divider, y + height / 2, dip(kit.band, border, opacity, BORDER));
     canvas.drawCircle(divider + (to.pointerCell * scale) / 2, y, 2.4 * scale, dip(kit.fill, label, opacity));
   }
   paintLabel(canvas, kit, sprite, label);

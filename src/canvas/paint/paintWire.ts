@@ -38,7 +38,7 @@ export function paintWire(
 
   const head = link.look === 'arrow' ? Math.min(ARROWHEAD * scale, length) : 0;
   const shaft = leadingPart(points, 1 - (head * 0.8) / length);
-  const brush = link.look === 'dashed' ? kit.dashes : kit.stroke;
+  const brush = link.look === 'dashed' ? kit.dashes : kit.band;
   const color = mixColors(lines[oldTone], lines[link.tone], blend);
 
   // A state's colour runs along the wire; going back to idle it just fades.

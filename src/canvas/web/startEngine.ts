@@ -1,10 +1,10 @@
 import initCanvasKit from 'canvaskit-wasm/full';
 
-import { loadBrushes } from '../loading';
+import { loadBrushes } from '../loadBrushes';
 import type { Brushes } from '../paint/kit';
-import { lendSurface } from './surfaces';
+import { openSurface } from './openSurface';
 
-export async function startEngine(): Promise<{ brushes: Brushes; lendSurface: typeof lendSurface }> {
+export async function startEngine(): Promise<{ brushes: Brushes; openSurface: typeof openSurface }> {
   // As `LoadSkiaWeb` does, except that it would remember a failed download and never try again.
   globalThis.CanvasKit ??= await initCanvasKit({ locateFile: (file) => `/${file}` });
   // Skia reads that global as it is imported.
@@ -13,5 +13,5 @@ export async function startEngine(): Promise<{ brushes: Brushes; lendSurface: ty
   // Desktop screens are coarse enough to show text snapping from pixel to pixel as it moves.
   brushes.font.setSubpixel(true);
   brushes.font.setHinting(skia.FontHinting.None);
-  return { brushes, lendSurface };
+  return { brushes, openSurface };
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Locale } from '@/i18n/message';
@@ -18,14 +17,12 @@ export function Surroundings({ locale, children }: { locale: Locale; children: R
   const isDark = (appearance === 'system' ? deviceScheme : appearance) === 'dark';
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ActiveLocale value={locale}>
-          <ActiveTheme value={isDark ? lantern : washi}>
-            <ReducedMotion value={reducedMotion || deviceReducesMotion}>{children}</ReducedMotion>
-          </ActiveTheme>
-        </ActiveLocale>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ActiveLocale value={locale}>
+        <ActiveTheme value={isDark ? lantern : washi}>
+          <ReducedMotion value={reducedMotion || deviceReducesMotion}>{children}</ReducedMotion>
+        </ActiveTheme>
+      </ActiveLocale>
+    </SafeAreaProvider>
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Screen } from '@/components/Screen';
@@ -45,7 +46,7 @@ export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNod
     <VisualizerContext value={visualizer}>
       <Screen>
         <TopBar />
-        <View style={[styles.fill, { marginBottom: keyboard.overlap }]}>
+        <GestureHandlerRootView style={[styles.fill, { marginBottom: keyboard.overlap }]}>
           <ScrollView
             scrollEnabled={scrolls}
             keyboardShouldPersistTaps="handled"
@@ -86,7 +87,7 @@ export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNod
               cornerWidth={isSideBySide ? controlsWidth : undefined}
             />
           )}
-        </View>
+        </GestureHandlerRootView>
         {!keyboard.isUp && <AdSlot isUnderSheet={study === 'drawer' && !isSideBySide} />}
       </Screen>
     </VisualizerContext>

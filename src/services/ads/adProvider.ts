@@ -8,7 +8,7 @@ export interface BannerProps {
   onError: () => void;
 }
 
-export interface FullScreenAd {
+interface FullScreenAd {
   /** Resolves as soon as the ad is on screen, and rejects if it could not be shown. */
   show(): Promise<void>;
 }

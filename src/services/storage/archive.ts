@@ -6,7 +6,7 @@ const READ_TIMEOUT_MS = 8000;
 /** Well above the longest log that the app can write. */
 const LONGEST_VALUE = 1_000_000;
 
-export type Reading = { status: 'missing' } | { status: 'unreadable' } | { status: 'found'; json: unknown };
+type Reading = { status: 'missing' } | { status: 'unreadable' } | { status: 'found'; json: unknown };
 
 /** JSON storage that never throws, and whose writes to a key land in order. */
 export interface Archive {

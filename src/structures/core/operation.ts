@@ -46,7 +46,7 @@ export type Refusal =
   { reason: 'empty' | 'full'; message: Message } | { reason: 'input'; field: FieldName; message: Message };
 
 /** `'failed'` follows a walk that could not do its job; `'full'` and refusals come before any beat. */
-export type Ending = 'failed' | 'full' | Refusal | void;
+type Ending = 'failed' | 'full' | Refusal | void;
 
 export type Script<Cue, Result = Ending> = Generator<Beat<Cue>, Result, void>;
 

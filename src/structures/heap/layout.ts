@@ -69,7 +69,8 @@ function treeView(
     const lift = number.width + 4 > columnPitch - nodeWidth ? nodeHeight / 2 + 2 : 0;
     const motion = item && cue?.moving?.includes(item.id) ? { route } : undefined;
     return [
-      slot(`seat.${index}`, box, tones, { radius }),
+      // Under an item at rest a seat only holds the edges, and is not drawn.
+      slot(`seat.${index}`, box, tones, { radius, look: item && !motion ? 'note' : 'slot' }),
       { ...number, x: box.x - (nodeWidth + number.width) / 2 - 3, y: box.y - lift },
       ...(item ? [itemShape(item, box, tones, { radius, motion })] : []),
     ];

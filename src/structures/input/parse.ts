@@ -22,7 +22,7 @@ const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|\
 const CONTROL_CHARACTERS = /[\p{Cc}\p{Cs}\u2028-\u202e\u2066-\u2069]/u;
 
 /** Folds the ways of typing digits and signs into ASCII. Plain NFKC would also turn `2²` into 22. */
-export function foldNumerals(text: string): string {
+function foldNumerals(text: string): string {
   return text
     .replace(FULL_WIDTH_ASCII, (character) => character.normalize('NFKC'))
     .replace(MINUS_LOOKALIKES, '-')

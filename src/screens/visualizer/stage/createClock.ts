@@ -5,6 +5,9 @@ import { MOVE_MS } from '@/animation/diff';
 import { holdMs } from '@/store/pacing';
 import { advance, speedOf, type Playback } from '@/store/playback';
 
+/** One frame's worth of a step, so that the first frame after a tap has already moved. */
+const HEAD_START = 16 / MOVE_MS;
+
 export interface PlaybackClock {
   follow(playback: Playback): void;
   stop(): void;
@@ -41,8 +44,8 @@ export function createClock(progress: SharedValue<number>): PlaybackClock {
     if (approach === 'freeze') return;
     if (approach === 'jump') return progress.set(position);
 
-    if (isNewTake) progress.set(0);
-    const distance = Math.abs(position - (isNewTake ? 0 : progress.get()));
+    if (isNewTake) progress.set(HEAD_START);
+    const distance = Math.abs(position - (isNewTake ? HEAD_START : progress.get()));
     if (distance === 0) return hold(unfinishedHold, speed);
 
     // The UI thread's word can arrive after a newer order has been given.
