@@ -21,9 +21,9 @@ export const ja: Translation<typeof en> = {
     takeOut: '**添字 %{index} から %{value} を取り除きます。**その場所が空きます。',
     deleted: '**%{value} を削除しました。**空きを詰めるために%{count}個ずらしました。',
     deletedLast: '**%{value} を削除しました。**末尾なので、ずらす必要はありません。',
-    jump: '位置を計算して、**添字 %{index} へ直接移動します。**',
-    got: '**添字 %{index} の値は %{value} です。**探さずに1回で届きます。',
-    replaced: '**添字 %{index} を %{old} から %{value} に更新しました。**ほかの要素は動きません。',
+    jump: '位置を計算して、**添字 %{index} に直接アクセスします。**',
+    got: '**添字 %{index} の値は %{value} です。**探さずに1回で参照できます。',
+    replaced: '**添字 %{index} の値を %{old} から %{value} に更新しました。**ほかの要素は動きません。',
     item: '%{value}、添字 %{index}',
   },
   code: {
@@ -44,7 +44,7 @@ export const ja: Translation<typeof en> = {
   },
   examples: {
     makeRoom: { title: '場所を空ける', watch: '9 を入れる前に、3個の値を後ろから順に右へずらします。' },
-    jump: { title: 'ランダムアクセス', watch: '添字 1 にも添字 9 にも、同じく1回で届きます。' },
+    jump: { title: 'ランダムアクセス', watch: '添字 1 にも添字 9 にも、同じように1回でアクセスできます。' },
     closeGap: { title: '空きを詰める', watch: '8 を削除すると、後ろの3個が左へずれます。' },
     append: { title: '最良の場合：末尾に挿入', watch: '末尾に 42 を追加するときは、何もずらしません。' },
     worst: { title: '最悪の場合：先頭に挿入', watch: '添字 0 に 1 を入れるには、8個すべてをずらします。' },

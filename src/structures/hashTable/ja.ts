@@ -17,7 +17,7 @@ export const ja: Translation<typeof en> = {
   say: {
     empty: '**ハッシュ表は空です。**先にキーを格納してください。',
     full: '**ハッシュ表は満杯です**（上限%{limit}個）。キーを削除すると空きができます。',
-    codes: '**「%{key}」を文字コードに直します。**',
+    codes: '**「%{key}」を文字コードに変換します。**',
     sum: '**文字コードの合計は %{sum} です。**',
     remainder: '**%{sum} を8で割った余りは %{bucket}** なので、バケット %{bucket} を使います。',
     jump: '**「%{key}」はバケット %{bucket} へ**直接向かいます。',
@@ -27,7 +27,7 @@ export const ja: Translation<typeof en> = {
     stored: '**「%{key}」をバケット %{bucket} に格納しました。**',
     chained: 'バケット %{bucket} で**衝突**したので、「%{key}」を「%{other}」の後ろにつなぎました。',
     replaced: '**「%{key}」はすでにある**ので、値を %{value} に更新しました。',
-    cleared: '**「%{key}」はすでにある**ので、値なしに更新しました。',
+    cleared: '**「%{key}」はすでにある**ので、値のない状態に更新しました。',
     got: '**「%{key}」の値は %{value} です。**調べたのはバケット %{bucket} だけです。',
     gotBare: '**「%{key}」はバケット %{bucket} にあります。**値はありません。',
     missing: 'バケット %{bucket} にないので、**「%{key}」は表にありません。**',
@@ -49,7 +49,7 @@ export const ja: Translation<typeof en> = {
       watch: '「ba」と「ab」は合計が同じなので、どちらもバケット 3 に入ります。',
     },
     direct: {
-      title: '一直線に見つける',
+      title: '1回で見つける',
       watch: '場所はキーから分かるので、「sun」は1回の比較で見つかります。',
     },
     replace: {

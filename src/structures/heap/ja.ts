@@ -7,7 +7,7 @@ const siftDown = {
   compare: '  a[i] と a[c] の順序が正しければ 終了',
   swap: '  a[i] と a[c] を交換し、i ← c',
 };
-const done = 'ヒープの条件が整う';
+const done = 'ヒープの条件が成り立つ';
 
 export const ja: Translation<typeof en> = {
   name: 'ヒープ',
@@ -41,8 +41,8 @@ export const ja: Translation<typeof en> = {
     maxStays: '**%{value} は子の %{child} 以上**なので、ここで止まります。',
     minExtracted: '**%{value} を取り出しました。**残りの最小値 %{root} が根になりました。',
     maxExtracted: '**%{value} を取り出しました。**残りの最大値 %{root} が根になりました。',
-    minRule: '**最小ヒープに切り替えます。**親はいつも子以下の値です。',
-    maxRule: '**最大ヒープに切り替えます。**親はいつも子以上の値です。',
+    minRule: '**最小ヒープに切り替えます。**親の値が子の値以下になるようにします。',
+    maxRule: '**最大ヒープに切り替えます。**親の値が子の値以上になるようにします。',
     repair: '根へ向かって順に、**添字 %{index} の %{value} を調べます。**',
     minRebuilt: '**最小ヒープに再構成しました。**根は最小値の %{root} です。',
     maxRebuilt: '**最大ヒープに再構成しました。**根は最大値の %{root} です。',

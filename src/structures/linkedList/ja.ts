@@ -10,19 +10,19 @@ const relink = {
 
 export const ja: Translation<typeof en> = {
   name: '連結リスト',
-  summary: 'ノードを矢印でつなぐ',
+  summary: 'ノードをポインタでつなぐ',
   emptyHint: '値を追加して始めましょう',
   buttons: {
     insertHead: '先頭に\n挿入',
     insertTail: '末尾に\n挿入',
-    insertAt: '位置に\n挿入',
+    insertAt: '添字で\n挿入',
     deleteValue: '値を\n削除',
     search: '探索',
   },
   say: {
     empty: '**リストは空です。**先に値を挿入してください。',
     full: '**リストは満杯です**（上限%{limit}個）。値を削除すると空きができます。',
-    pass: '**ポインタをたどって %{node} へ**（添字 %{index}）。途中は飛ばせません。',
+    pass: '**ポインタをたどり、添字 %{index} の %{node} へ進みます。**途中は飛ばせません。',
     reachPrev: '**添字 %{index} の %{node} で止まります。**この直後に挿入します。',
     reachTail: '**%{node} の次は null** なので、ここが末尾です。',
     create: '**%{value} のノードを作ります。**まだつながっていません。',
@@ -30,10 +30,10 @@ export const ja: Translation<typeof en> = {
     pointAtNull: '後ろにノードはないので、**%{value} の次を null にします。**',
     swing: '**次に %{prev} のポインタを %{value} へ書き換えます。**',
     newHead: '**%{value} が先頭になりました。**リストをたどる必要はありません。',
-    newTail: '**%{value} が末尾になりました。**手間がかかるのは、たどる部分です。',
+    newTail: '**%{value} が末尾になりました。**末尾までたどる分、手間がかかります。',
     inserted: '**%{value} が添字 %{index} に入りました。**設定したポインタは2つだけです。',
     differs: '**%{node} は %{value} ではない**ので、次へ進みます。',
-    found: '**%{value} が見つかりました。**先頭から数えて添字 %{index} です。',
+    found: '**%{value} が見つかりました。**先頭から数えた添字は %{index} です。',
     missing: 'null に着きました。**%{value} はリストにありません。**',
     bypass: '%{value} を飛ばして、**%{prev} のポインタを %{next} へ書き換えます。**',
     deleted: '**%{value} を削除しました。**もうどこからも指されていません。',
@@ -73,10 +73,13 @@ export const ja: Translation<typeof en> = {
   examples: {
     relink: {
       title: '途中に挿入する',
-      watch: '順番に注目。20 を 27 につないでから、14 のポインタを書き換えます。',
+      watch: '順番が大切です。20 を 27 につないでから、14 のポインタを書き換えます。',
     },
     bypass: { title: '飛ばして削除する', watch: 'ポインタを1つ書き換えて 27 を飛ばすだけで、削除できます。' },
-    ends: { title: '先頭と末尾の違い', watch: '先頭にはすぐ挿入できますが、末尾へは全ノードをたどります。' },
+    ends: {
+      title: '先頭と末尾の違い',
+      watch: '先頭にはすぐ挿入できますが、末尾に挿入するには全ノードをたどります。',
+    },
     worst: { title: '最悪の場合：値がない', watch: '99 がないと分かるのは、8個すべてを調べた後です。' },
   },
 };

@@ -16,7 +16,7 @@ export const ja: Translation<typeof en> = {
     joined: '**%{value} を末尾に追加しました。**%{ahead} の後ろで順番を待ちます。',
     joinedFirst: '**%{value} を追加しました。**今は先頭でも末尾でもあります。',
     leave: '**いちばん長く待った %{value}** から出ていきます。',
-    newFront: '**front を %{next} へ進めます。**値は動かしません。',
+    newFront: '**front を %{next} の位置へ進めます。**値は動かしません。',
     dequeued: '**%{value} を取り出しました。**front が進むだけで、値をずらす必要はありません。',
     dequeuedLast: '**%{value} を取り出しました。**キューは空になりました。',
     peeked: '**先頭は %{value} です。**値は取り出しません。',
@@ -44,7 +44,7 @@ export const ja: Translation<typeof en> = {
     order: { title: '順序を保つ', watch: '1、2、3 の順に入れると、1、2、3 の順に出てきます。' },
     turns: {
       title: 'ラウンドロビン',
-      watch: '処理を終えた値は末尾に並び直します。2回交代すると、次は 3 の番です。',
+      watch: '少し実行しては末尾に並び直します。2回交代すると、次は 3 の番です。',
     },
     worst: { title: '最悪の場合：末尾の値', watch: '末尾の 9 は、前の3個がすべて出るまで待ちます。' },
   },
