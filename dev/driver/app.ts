@@ -31,6 +31,12 @@ export class App {
     await this.open(`/${kind}`, stored({ [kind]: payload }));
   }
 
+  /** Sets the browser's text size to 200%, for the pages opened afterwards. */
+  async doubleTextSize(): Promise<void> {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  }
+
   /** Waits for the screen, and for its drawing if it has one. */
   async ready(): Promise<void> {
     await this.page.getByRole('main').waitFor();

@@ -7,6 +7,7 @@ import { serve } from '../driver/serve';
 import { filmstrip } from './filmstrips';
 import { hardCases } from './hardCases';
 import { screens } from './screens';
+import { figures, keyboardUp, largeText } from './specials';
 import { Studio } from './studio';
 
 type Sheet = [name: string, make: (studio: Studio) => Promise<void>];
@@ -30,6 +31,9 @@ const SHEETS: Sheet[] = [
   screenSheet('phone', 'dark', 'en'),
   screenSheet('sideways', 'light', 'en'),
   screenSheet('upright', 'light', 'ja'),
+  ...['en', 'ja'].map((locale): Sheet => [`large-text-${locale}`, (studio) => largeText(studio, locale)]),
+  ['keyboard-up', keyboardUp],
+  ['figures', figures],
 ];
 
 async function makeSheets(pattern: RegExp): Promise<void> {

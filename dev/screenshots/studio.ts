@@ -23,7 +23,7 @@ export class Studio {
 
   async with<T>(options: BrowserContextOptions, work: (app: App) => Promise<T>): Promise<T> {
     const page = await this.browser.newPage({ baseURL: this.baseURL, serviceWorkers: 'block', ...options });
-    page.on('pageerror', (error) => console.error(error));
+
     const result = await work(new App(page));
     await page.close();
     return result;

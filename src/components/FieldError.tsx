@@ -13,7 +13,7 @@ export function FieldError({ messages }: { messages: Message[] }): ReactNode {
   const text = messages.map(useTranslator().plain).join(' ');
   useAnnouncement(text);
   return (
-    <View testID="field-error" role="alert" aria-live="assertive" style={styles.row}>
+    <View testID="field-error" role="alert" aria-live="assertive" collapsable={false} style={styles.row}>
       <ThemedIcon icon={CircleAlertIcon} size={15} color="error" />
       <AppText variant="caption" color="error" style={styles.text}>
         {text}

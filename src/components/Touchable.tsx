@@ -1,10 +1,11 @@
 import { useRef, type ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
-  type View,
+  View,
   type ViewStyle,
 } from 'react-native';
 
@@ -30,6 +31,7 @@ export function Touchable({
   style,
   pressedStyle = styles.pressed,
   disabledStyle = styles.disabled,
+  children,
   ...props
 }: TouchableProps): ReactNode {
   const ref = useRef<View>(null);
@@ -42,7 +44,13 @@ export function Touchable({
       {...props}
       onPress={() => (isDisabled ? onDisabledPress?.() : onPress())}
       style={({ pressed }) => [styles.target, style, isDisabled ? disabledStyle : pressed && pressedStyle]}
-    />
+    >
+      {children}
+      {/* Android gives a disabled view only the taps that land on its children. */}
+      {isDisabled && Platform.OS === 'android' && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </Pressable>
   );
 }
 

@@ -23,7 +23,7 @@ export const ja: Translation<typeof en> = {
     average: '平均 %{bigO}',
     firstExample: '例題を見る',
     legend: '色の意味',
-    active: '処理中',
+    active: '比較中',
     inserted: '挿入',
     removed: '削除',
     visited: '訪問済み',

@@ -1,7 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Speaks changed text on iOS, which has no live regions. Elsewhere, give the view `aria-live`. */
+/**
+ * Speaks changed text on iOS, which has no live regions. For the rest, give the view `aria-live`,
+ * and `collapsable={false}` so that Android keeps the text inside it.
+ */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
     if (text && Platform.OS === 'ios')

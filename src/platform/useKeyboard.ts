@@ -19,7 +19,8 @@ function subscribe(notify: () => void): () => void {
   height = Keyboard.metrics()?.height ?? 0;
   const subscriptions = [
     Keyboard.addListener(`keyboard${tense}Show`, ({ endCoordinates }) => setHeight(endCoordinates.height)),
-    Keyboard.addListener(`keyboard${tense}Hide`, () => setHeight(0)),
+    Keyboard.addListener('keyboardWillHide', () => setHeight(0)),
+    Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }

@@ -5,6 +5,9 @@ export const radius = { sm: 8, md: 14, lg: 20, xl: 28, pill: 999 } as const;
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
+/** Past this text scale, parts that share a row or lie over the drawing need room of their own. */
+export const CROWDED_TEXT_SCALE = 1.15;
+
 export const READING_WIDTH = 680;
 export const TABLET_WIDTH = 600;
 

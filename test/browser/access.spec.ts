@@ -51,8 +51,7 @@ test.describe('at 200% text', () => {
   test.use({ viewport: SMALL_PHONE, reducedMotion: 'reduce' });
 
   test('every control can still be reached, and none runs off the side', async ({ app, page }) => {
-    const browser = await page.context().newCDPSession(page);
-    await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await app.doubleTextSize();
     await tour(app, async (screen) => {
       expect(
         await faultyControls(page, (control) => control.getBoundingClientRect().right > innerWidth),

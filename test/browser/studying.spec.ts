@@ -24,6 +24,14 @@ test.describe('a new user on a small phone', () => {
     }
   });
 
+  test('keeps typing in the same field when the keyboard comes up', async ({ app, page }) => {
+    await app.open('/stack');
+    await app.tap('field-value');
+    await page.setViewportSize({ ...SMALL_PHONE, height: 370 });
+    await expect(app.get('narration')).toHaveCount(0);
+    await expect(app.get('field-value')).toBeFocused();
+  });
+
   test('works a textbook exercise in ten taps or fewer', async ({ app, page }) => {
     await app.open('/');
     await page.evaluate(() =>

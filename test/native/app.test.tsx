@@ -123,14 +123,29 @@ test('going to the background pauses', async () => {
   expect(screen.getByTestId('play-pause')).toHaveAccessibleName('Play');
 });
 
-test('with the keyboard up, only the drawing, fields and buttons stay', async () => {
-  await launchApp({ link: 'nodori://array' });
-  const event = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-  await act(async () => DeviceEventEmitter.emit(event, { endCoordinates: { height: 300 } }));
-  const parts = ['canvas', 'field-value', 'op-insert', 'ad-slot', 'drawer', 'narration', 'scrubber'];
-  expect(parts.filter((testID) => screen.queryByTestId(testID))).toEqual(parts.slice(0, 3));
-  await act(async () => DeviceEventEmitter.emit(event.replace('Show', 'Hide'), {}));
+test('a link opens another structure in the middle of an animation, with Home beneath it', async () => {
+  await launchApp({ link: 'nodori://stack' });
+  await tap('op-push');
+  await act(async () => Linking.addEventListener.mock.lastCall[1]({ url: 'nodori://graph' }));
+  await wait();
+  expect(screen.getByTestId('op-addNode')).toBeEnabled();
+  await tap('back');
+  expect(screen.getByTestId('card-graph')).toBeOnTheScreen();
 });
+
+test.each([640, 844])(
+  'with the keyboard up at %d dp, only the drawing, fields and buttons stay',
+  async (height) => {
+    await launchApp({ link: 'nodori://array', height });
+    const field = screen.getByTestId('field-value');
+    const event = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    await act(async () => DeviceEventEmitter.emit(event, { endCoordinates: { height: 300 } }));
+    const parts = ['canvas', 'field-value', 'op-insert', 'ad-slot', 'drawer', 'narration', 'scrubber'];
+    expect(parts.filter((testID) => screen.queryByTestId(testID))).toEqual(parts.slice(0, 3));
+    expect(screen.getByTestId('field-value') === field).toBe(true);
+    await act(async () => DeviceEventEmitter.emit(event.replace('Show', 'Hide'), {}));
+  },
+);
 
 describe('a screen reader', () => {
   test('walks the tree and hears each step', async () => {

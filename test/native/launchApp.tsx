@@ -9,8 +9,6 @@ import { App } from '../../App';
 import { stored as records } from '../../dev/driver/payloads';
 import { stored } from '../standIns/storage';
 
-const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
-
 /** In short stretches, so that React commits between the steps of an animation. */
 export async function wait(milliseconds = 100) {
   for (let left = milliseconds; left > 0; left -= 100) await act(() => jest.advanceTimersByTimeAsync(100));
@@ -27,13 +25,14 @@ export async function layOutCanvas() {
   await act(async () => fireEvent(screen.getByTestId('canvas'), 'layout', { nativeEvent: { layout } }));
 }
 
-export async function launchApp({ languages = ['en'], link = null, payloads = {} } = {}) {
+export async function launchApp({ languages = ['en'], link = null, payloads = {}, height = 844 } = {}) {
   jest.useFakeTimers();
   closePlayback();
   dismissToast();
   stored.clear();
   Object.entries(records(payloads)).forEach(([key, value]) => stored.set(key, value));
-  Dimensions.set({ window: PHONE, screen: PHONE });
+  const phone = { width: 390, height, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: phone, screen: phone });
   getLocales.mockReturnValue(languages.map((languageCode) => ({ languageCode })));
   Linking.getInitialURL.mockResolvedValue(link);
   render(<App />);

@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import Markdown, { type ASTNode, type RenderRules } from 'react-native-markdown-display';
 
 import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Panel';
 import { useTranslator } from '@/i18n/useTranslator';
 import { fontFamily } from '@/theme/fonts';
+import { useTextScale } from '@/theme/textScale';
 import { radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 
 import { parser } from './markdown';
+
+const NARROWEST_TABLE = 268;
 
 /** The footnotes under a table are written as a quotation, and set smaller. */
 const variantWithin = (parents: ASTNode[]): 'small' | 'body' =>
@@ -18,6 +21,7 @@ const variantWithin = (parents: ASTNode[]): 'small' | 'body' =>
 /** Markdown, set in the app's own components. */
 export function Prose({ markdown }: { markdown: string }): ReactNode {
   const styles = useStyles();
+  const tableWidth = NARROWEST_TABLE * useTextScale();
   const bold = { fontFamily: fontFamily(useTranslator().locale, 'semibold') };
 
   const rules: RenderRules = {
@@ -66,8 +70,12 @@ export function Prose({ markdown }: { markdown: string }): ReactNode {
       </View>
     ),
     table: ({ key }, children) => (
-      <Panel key={key} role="table" style={styles.table}>
-        {children}
+      <Panel key={key} style={styles.table}>
+        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grow}>
+          <View role="table" style={[styles.grow, { width: tableWidth }]}>
+            {children}
+          </View>
+        </ScrollView>
       </Panel>
     ),
     thead: ({ key }, children) => (
@@ -114,6 +122,7 @@ export function Prose({ markdown }: { markdown: string }): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   blocks: { gap: 12 },
   notes: { paddingTop: space.xs },
   strong: { color: colors.text },

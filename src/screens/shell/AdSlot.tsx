@@ -54,6 +54,8 @@ const useStyles = themedStyles(({ colors }) => ({
   banner: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
   label: {
     width: 22,
+    fontSize: 12,
+    lineHeight: 15,
     textAlign: 'center',
     paddingVertical: 2,
     borderRadius: radius.sm / 2,

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { useSafeFrame } from '@/components/useSafeFrame';
 import type { ScreenProps } from '@/navigation/routes';
 import { useKeyboard } from '@/platform/useKeyboard';
+import { usePlayback } from '@/store/playback';
 import { structureOf } from '@/structures';
 import { useTextScale } from '@/theme/textScale';
 import { space } from '@/theme/tokens';
@@ -14,7 +15,6 @@ import { space } from '@/theme/tokens';
 import { AdSlot } from '../shell/AdSlot';
 import { arrange, controlsWidthIn, type StudyTab } from './arrangement';
 import { VisualizerContext } from './context';
-import { Fields } from './controls/Fields';
 import { OperationButtons } from './controls/OperationButtons';
 import { PlaybackBar } from './controls/PlaybackBar';
 import { RowSwitch, SharedRow } from './controls/SharedRow';
@@ -36,7 +36,11 @@ export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNod
   const layout = arrange({ ...frame, textScale, isKeyboardUp: keyboard.isUp, openTab });
   const { isSideBySide, study, playback, scrolls } = layout;
   const controlsWidth = controlsWidthIn(frame);
-  usePlaybackEffects(keyboard.isUp);
+  const page = useRef<ScrollView>(null);
+  usePlaybackEffects(keyboard.isUp, page);
+
+  // A link can open this screen a moment before another structure's playback is closed.
+  if (usePlayback(({ reel }) => reel !== null && reel.kind !== kind)) return null;
 
   // On a phone on its side the drawing needs all the height, so playback joins the other controls.
   const isPlaybackUnderStage = !isSideBySide || study === 'column';
@@ -48,6 +52,7 @@ export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNod
         <TopBar />
         <GestureHandlerRootView style={[styles.fill, { marginBottom: keyboard.overlap }]}>
           <ScrollView
+            ref={scrolls ? page : null}
             scrollEnabled={scrolls}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
@@ -73,7 +78,7 @@ export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNod
               ]}
             >
               {!isPlaybackUnderStage && playbackBar}
-              {playback === 'shared' ? <SharedRow /> : layout.hasFields && <Fields />}
+              {layout.hasFields && <SharedRow isShared={playback === 'shared'} />}
               {layout.hasOperations && <OperationButtons width={controlsWidth} />}
               {(study === 'column' || study === 'row') && <StudyPanes direction={study} />}
             </View>

@@ -48,7 +48,8 @@ export function arrange({ width, height, textScale, isKeyboardUp, openTab }: Cir
   const isTablet = Math.min(width, height) >= TABLET_WIDTH - (isSideBySide ? 40 : 0);
   const hasLargeText = textScale > LARGE_TEXT;
   const hasPanes = isTablet && !hasLargeText;
-  const isDrawerDocked = !hasPanes && !isSideBySide && !isKeyboardUp && openTab !== null && openTab !== 'log';
+  const followsDrawing = openTab === 'code' || (openTab === 'adjacency' && height >= TALL_PHONE);
+  const isDrawerDocked = followsDrawing && !hasPanes && !isSideBySide && !isKeyboardUp;
   const coveringHeight = isSideBySide ? height - AROUND_CORNER_DRAWER : height * 0.52;
   const drawerHeight = isDrawerDocked ? Math.min(224, height * 0.27) * textScale : coveringHeight;
   const scrolls = hasLargeText || (!isKeyboardUp && height < (isSideBySide ? 300 : SHORTEST_PHONE));

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { AppState, Keyboard } from 'react-native';
+import { useEffect, type RefObject } from 'react';
+import { AppState, Keyboard, type ScrollView } from 'react-native';
 
 import { useKeys } from '@/platform/useKeys';
 import { tapLightly } from '@/services/haptics';
@@ -15,7 +15,7 @@ const SHORTCUTS = {
 };
 
 /** Connects playback to the device: its keys, its keyboard, its haptics, and going to the background. */
-export function usePlaybackEffects(isKeyboardUp: boolean): void {
+export function usePlaybackEffects(isKeyboardUp: boolean, page: RefObject<ScrollView | null>): void {
   useKeys(useIsFocused() ? SHORTCUTS : {});
 
   useEffect(() => {
@@ -29,10 +29,12 @@ export function usePlaybackEffects(isKeyboardUp: boolean): void {
         const refusal = now.notice === before.notice ? undefined : now.notice?.reason;
         const hasResult = now.reel !== null && before.heldEntries > 0 && now.heldEntries === 0;
         if (refusal || hasResult) tapLightly();
+        // With large text the drawing may have been scrolled away to reach the buttons.
+        if (now.take !== before.take) page.current?.scrollTo({ y: 0, animated: false });
         // After bad input the keyboard stays, for the correction.
         if (isKeyboardUp && (now.take !== before.take || (refusal && refusal !== 'input')))
           Keyboard.dismiss();
       }),
-    [isKeyboardUp],
+    [isKeyboardUp, page],
   );
 }

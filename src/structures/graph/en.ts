@@ -9,10 +9,10 @@ export const en = {
   emptyHint: 'Add a node to begin',
   companion: 'BFS / DFS',
   buttons: {
-    addNode: 'Add node',
-    addEdge: 'Add edge',
-    removeNode: 'Remove node',
-    removeEdge: 'Remove edge',
+    addNode: 'Add\nnode',
+    addEdge: 'Add\nedge',
+    removeNode: 'Remove\nnode',
+    removeEdge: 'Remove\nedge',
     showNeighbours: 'Neighbours',
   },
   say: {

@@ -20,6 +20,7 @@ const ARRAY_ROW = CELL_HEIGHT + 18;
 const TITLE_HEIGHT = 20;
 const SECTION_GAP = 12;
 const STRIP_GAP = 6;
+const INDEX_ROOM = 19;
 
 type Cells = (Item | undefined)[];
 
@@ -49,7 +50,9 @@ function treeView(
   // On a short canvas the circles flatten to pills, to keep both views in sight.
   const nodeHeight = clamp(height / levels - 10, 22, nodeWidth);
   const levelPitch = clamp((height - nodeHeight) / Math.max(1, levels - 1), nodeHeight + 12, nodeHeight + 24);
-  const columnPitch = clamp((width - nodeWidth - 24) / Math.max(1, columns), nodeWidth + 12, 68);
+  const columnPitch = clamp((width - nodeWidth - 24) / Math.max(1, columns), nodeWidth + 4, 68);
+  // Where they would be cramped, the indices are left to the array.
+  const hasIndices = columnPitch - nodeWidth >= INDEX_ROOM;
 
   // A swapping pair pass each other; the last value goes up the gap between the root's two subtrees.
   const route = cue?.pair
@@ -65,13 +68,11 @@ function treeView(
     const radius = nodeHeight / 2;
     const item = cells[index];
     const number = caption(`treeIndex.${index}`, String(index), box);
-    // An index too wide for the gap between two nodes goes over it.
-    const lift = number.width + 4 > columnPitch - nodeWidth ? nodeHeight / 2 + 2 : 0;
     const motion = item && cue?.moving?.includes(item.id) ? { route } : undefined;
     return [
       // Under an item at rest a seat only holds the edges, and is not drawn.
       slot(`seat.${index}`, box, tones, { radius, look: item && !motion ? 'note' : 'slot' }),
-      { ...number, x: box.x - (nodeWidth + number.width) / 2 - 3, y: box.y - lift },
+      ...(hasIndices ? [{ ...number, x: box.x - (nodeWidth + number.width) / 2 - 3 }] : []),
       ...(item ? [itemShape(item, box, tones, { radius, motion })] : []),
     ];
   });

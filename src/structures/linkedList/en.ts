@@ -11,10 +11,10 @@ export const en = {
   summary: 'Each node points to the next',
   emptyHint: 'Add a value to begin',
   buttons: {
-    insertHead: 'Insert head',
-    insertTail: 'Insert tail',
-    insertAt: 'Insert at\u00a0index',
-    deleteValue: 'Delete value',
+    insertHead: 'Insert\nhead',
+    insertTail: 'Insert\ntail',
+    insertAt: 'Insert\nat index',
+    deleteValue: 'Delete\nvalue',
     search: 'Search',
   },
   say: {
@@ -53,6 +53,7 @@ export const en = {
       ...relink,
     },
     deleteValue: {
+      start: 'prev ← head',
       loop: 'for each node, from head',
       compare: '  if node.value = value',
       bypass: '    prev.next ← node.next',

@@ -55,6 +55,7 @@ export const ja: Translation<typeof en> = {
       ...relink,
     },
     deleteValue: {
+      start: 'prev ← head',
       loop: '先頭から順に、各 node について',
       compare: '  node.value = 値 ならば',
       bypass: '    prev.next ← node.next',

@@ -17,9 +17,9 @@ const GAP = 6;
 const FRAME = 12;
 const VARIANTS: TextVariant[] = ['label', 'small', 'caption', 'tag'];
 
-/** The least width at which a label breaks only between words. */
+/** The least width at which a label breaks only where it is written to. */
 const widthFor = (label: string, fontSize: number): number =>
-  Math.max(44, ...label.split(/[ \n]/).map((word) => textWidth(word, fontSize) + FRAME));
+  Math.max(44, ...label.split('\n').map((line) => textWidth(line, fontSize) + FRAME));
 
 /** The largest text at which all the buttons fit on one row. Labels of two lines start smaller. */
 function variantFor(labels: string[], width: number): TextVariant {

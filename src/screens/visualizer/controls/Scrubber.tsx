@@ -68,7 +68,7 @@ export function Scrubber(): ReactNode {
   return (
     <View
       testID="scrubber"
-      role="slider"
+      accessibilityRole="adjustable"
       accessible
       tabIndex={0}
       aria-label={t('playback.scrubber')}

@@ -18,18 +18,20 @@ usePlayback.subscribe(({ reel, notice }, before) => {
 });
 
 /** On a short screen, playback takes the place of the fields while an operation plays. */
-export function SharedRow(): ReactNode {
+export function SharedRow({ isShared }: { isShared: boolean }): ReactNode {
   const isRecalled = useRecalled();
-  const showsPlayback = usePlayback(isBusy) || isRecalled;
-  // Both stay mounted, so that swapping them does not slow the answer to a tap.
+  const showsPlayback = (usePlayback(isBusy) || isRecalled) && isShared;
+  // The fields stay mounted, or the one being typed in would lose the focus as the keyboard came up.
   return (
     <>
       <View style={showsPlayback && styles.away}>
         <Fields />
       </View>
-      <View style={!showsPlayback && styles.away}>
-        <PlaybackBar />
-      </View>
+      {isShared && (
+        <View style={!showsPlayback && styles.away}>
+          <PlaybackBar />
+        </View>
+      )}
     </>
   );
 }

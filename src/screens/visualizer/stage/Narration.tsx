@@ -55,6 +55,7 @@ export function Narration({
       <View
         testID="narration"
         aria-live="polite"
+        collapsable={false}
         style={[styles.words, Boolean(children) && styles.besideButton]}
       >
         {sentence && !isLegendOpen ? <Sentence message={sentence} variant={variant} /> : <Legend />}

@@ -6,7 +6,8 @@ import { Pill, PillButton } from '@/components/Pill';
 import { useTranslator } from '@/i18n/useTranslator';
 import { currentStep, usePlayback } from '@/store/playback';
 import { operationOf } from '@/structures/core/runner';
-import { space } from '@/theme/tokens';
+import { useTextScale } from '@/theme/textScale';
+import { CROWDED_TEXT_SCALE, space } from '@/theme/tokens';
 
 import { usePlaybackLock, useShownState, useVisualizer } from '../context';
 import { ExamplesSheet } from '../controls/ExamplesSheet';
@@ -18,6 +19,7 @@ function Figures({ isNarrow }: { isNarrow: boolean }): ReactNode {
   const { t, plain } = translator;
   const { structure } = useVisualizer();
   const state = useShownState();
+  const isCrowded = useTextScale() > CROWDED_TEXT_SCALE && isNarrow;
   const step = usePlayback((playback) => (playback.notice ? undefined : currentStep(playback)));
 
   const join = (...parts: (string | undefined)[]): string =>
@@ -27,7 +29,7 @@ function Figures({ isNarrow }: { isNarrow: boolean }): ReactNode {
   const operation = step?.source && operationOf(structure, step.source.call.op);
 
   return (
-    <View style={styles.figures}>
+    <View style={[styles.figures, isCrowded && styles.stacked]}>
       <Pill testID="size" text={join(size, fact && plain(fact))} />
       {step && operation && (
         <Pill
@@ -78,5 +80,6 @@ export function StageHeader({ isNarrow, ...legend }: LegendState & { isNarrow: b
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
   figures: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', paddingVertical: space.sm },
   cost: { flexShrink: 1, paddingHorizontal: space.sm },
 });

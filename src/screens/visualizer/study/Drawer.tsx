@@ -6,6 +6,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { clamp } from '@/animation/geometry';
 import { AppText } from '@/components/AppText';
+import { ChevronDownIcon } from '@/components/icons';
+import { ThemedIcon } from '@/components/ThemedIcon';
 import { Touchable } from '@/components/Touchable';
 import { useTapOrDrag } from '@/components/useTapOrDrag';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -62,8 +64,8 @@ export function Drawer({ openTab, onChange, openHeight, isDocked, cornerWidth }:
   useEffect(() => {
     if (!isPulling) height.set(withTiming(restingHeight, timing));
   }, [height, restingHeight, isPulling, timing]);
-  // Open, the handle's touch target reaches above the drawer, but never over a control.
-  const reach = !shownTab ? 0 : isDocked ? space.sm : TOUCH_TARGET - GRABBER_BAND;
+  // Over the drawing, the handle's touch target reaches above the drawer. Docked, it stands beside the tabs.
+  const reach = shownTab && !isDocked ? TOUCH_TARGET - GRABBER_BAND : 0;
   const sized = useAnimatedStyle(() => ({ height: height.get() }));
 
   const release = (isOpen: boolean): void => {
@@ -94,23 +96,28 @@ export function Drawer({ openTab, onChange, openHeight, isDocked, cornerWidth }:
         ]}
       >
         <GestureDetector gesture={pull}>
-          <View collapsable={false} style={{ marginTop: -reach }}>
+          <View collapsable={false} style={isDocked ? styles.besideTabs : { marginTop: -reach }}>
             <Touchable
               testID="drawer-handle"
               aria-label={t(openTab ? 'drawer.close' : 'drawer.open')}
               aria-expanded={openTab !== null}
               onPress={onPress}
-              style={{ paddingTop: reach }}
+              style={isDocked ? styles.centred : { paddingTop: reach }}
               pressedStyle={styles.pressed}
             >
-              <View style={styles.grabber} />
+              {isDocked ? <ThemedIcon icon={ChevronDownIcon} /> : <View style={styles.grabber} />}
               {!shownTab && <NewestEntry />}
             </Touchable>
           </View>
         </GestureDetector>
         <View style={styles.body}>
           {shownTab && (
-            <StudyTabs tabs={['log', 'code', 'adjacency']} selected={shownTab} onSelect={onChange} />
+            <StudyTabs
+              tabs={['log', 'code', 'adjacency']}
+              selected={shownTab}
+              onSelect={onChange}
+              tabsStyle={isDocked && styles.dockedTabs}
+            />
           )}
         </View>
       </Animated.View>
@@ -138,6 +145,9 @@ const useStyles = themedStyles(({ colors, borderWidth }) => ({
     borderRadius: 2,
     backgroundColor: colors.fieldBorder,
   },
+  besideTabs: { position: 'absolute', top: space.sm, right: space.xs, zIndex: 1 },
+  dockedTabs: { marginTop: space.sm, marginRight: TOUCH_TARGET + space.sm },
+  centred: { alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.6 },
   newest: { paddingHorizontal: space.md },
   body: { flex: 1, overflow: 'hidden' },

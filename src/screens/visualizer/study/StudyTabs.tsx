@@ -1,5 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Segmented } from '@/components/Segmented';
@@ -23,9 +23,10 @@ interface StudyTabsProps {
   tabs: StudyTab[];
   selected: StudyTab;
   onSelect?: (tab: StudyTab) => void;
+  tabsStyle?: StyleProp<ViewStyle>;
 }
 
-export function StudyTabs({ tabs, selected, onSelect }: StudyTabsProps): ReactNode {
+export function StudyTabs({ tabs, selected, onSelect, tabsStyle }: StudyTabsProps): ReactNode {
   const { t } = useTranslator();
   const { adjacency } = useVisualizer().structure;
   const offered = tabs.filter((tab) => tab !== 'adjacency' || adjacency);
@@ -42,7 +43,7 @@ export function StudyTabs({ tabs, selected, onSelect }: StudyTabsProps): ReactNo
           selected={selected}
           labelOf={(tab) => t(`drawer.${tab}`)}
           onSelect={onSelect}
-          style={styles.head}
+          style={[styles.head, tabsStyle]}
         />
       ) : (
         <AppText variant="label" weight="bold" heading={2} style={styles.head}>
