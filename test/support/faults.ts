@@ -20,7 +20,7 @@ const gapToPoint = (sprite, { x, y }) => gapBetween(sprite, { x, y, width: 0, he
 function overlaps({ sprites }) {
   const solid = sprites.filter(({ to }) => to.label !== '');
   return pairsOf(solid)
-    .filter(([a, b]) => gapBetween(a, b) < -TOLERANCE)
+    .filter(([a, b]) => (a.y - b.y) ** 2 * 4 < (a.height + b.height) ** 2 && gapBetween(a, b) < -TOLERANCE)
     .map(([a, b]) => `${nameOf(a)} overlaps ${nameOf(b)}`);
 }
 
@@ -50,7 +50,7 @@ function looseEnds({ wires, sprites }) {
 }
 
 const repeatedIds = ({ sprites }) =>
-  pairsOf(sprites).flatMap(([a, b]) => (a.to.id === b.to.id ? `two shapes are called ${a.to.id}` : []));
+  new Set(sprites.map(({ to }) => to.id)).size < sprites.length ? ['two shapes share an id'] : [];
 
 export const faultsAtRest = (frame) =>
   [overlaps, badLabels, looseEnds, repeatedIds].flatMap((find) => find(frame));

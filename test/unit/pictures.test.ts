@@ -8,7 +8,7 @@ import { structureOf, STRUCTURES } from '@/structures';
 import { graphOf, listOf, pairsAmong, treeOf, upTo } from '../../dev/driver/payloads';
 import { anyCalls, runs } from '../support/arbitraries';
 import { crossings, faultsAtRest, jumps } from '../support/faults';
-import { reelsOf, timelineOf, VIEWER } from '../support/reels';
+import { exampleTimelines, reelsOf, timelineOf, VIEWER } from '../support/reels';
 
 const SMALL_PHONE = { width: 324, height: 260 };
 
@@ -48,12 +48,14 @@ describe.each(STRUCTURES)('$kind', (structure) => {
 
   test('every step is tidy: nothing overlaps, labels fit and are readable, arrows are attached', () => {
     const isTree = ['bst', 'heap'].includes(structure.kind);
-    forEveryReel(16, ({ timeline }) => {
+    const check = (timeline) => {
       for (const step of timeline.shots.keys()) {
         const frame = sampleFrame(timeline, step, VIEWER);
         expect([...faultsAtRest(frame), ...(isTree ? crossings(frame) : [])]).toEqual([]);
       }
-    });
+    };
+    exampleTimelines(structure, SMALL_PHONE).forEach(check);
+    forEveryReel(16, ({ timeline }) => check(timeline));
   });
 
   test('nothing jumps, within an operation or from one to the next', () => {

@@ -12,7 +12,7 @@ import type { ArrayCue, ArrayState } from './model';
 const CELL = { width: 40, height: 36 };
 const COLUMN_PITCH = 45;
 /** Leaves a lane between the rows, for the element that shifts from one to the other. */
-const ROW_PITCH = CELL.height * 2 + 6;
+const ROW_PITCH = CELL.height * 2 + 10;
 const INDEX_OFFSET = CELL.height / 2 + 11;
 const HELD_ABOVE = -CELL.height - 12;
 const HELD_BELOW = CELL.height + 22;
@@ -52,7 +52,7 @@ export function layout(
       const pointer = marker(
         'pointer',
         `a[${cue.index}]${cue.read === undefined ? '' : ` = ${formatNumber(cue.read)}`}`,
-        { x: box.x, y: box.y - CELL.height / 2 - 4 },
+        { x: box.x, y: box.y - CELL.height / 2 - 1 },
         'down',
       );
       shapes.push({ ...pointer, motion: { enterFrom: { x: pointer.x, y: pointer.y - 14 }, route: arc(10) } });
