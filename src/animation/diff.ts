@@ -96,7 +96,8 @@ function compareShapes([before, after]: Pair<SceneShape>, isCrowded: boolean): S
   if (!after) {
     const { look, motion } = before;
     if (motion?.exitTo) return shapeStep('vanish', before, { ...before, ...centreOf(motion.exitTo) });
-    return shapeStep('vanish', before, before, { timing: look === 'slot' ? 'last' : 'first' });
+    const timing = look === 'slot' ? 'last' : look === 'element' && !isCrowded ? 'early' : 'first';
+    return shapeStep('vanish', before, before, { timing });
   }
   return shapeStep(isElsewhere(before, after) ? 'move' : 'highlight', before, after, after.motion);
 }

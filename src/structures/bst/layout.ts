@@ -73,7 +73,8 @@ export function layout(
   const columnPitch = clamp(
     (available.width - size - 2 * SIDE_ROOM) / Math.max(1, columns),
     size + 2,
-    size * 2,
+    // A narrow tree spreads out, so that left and right are plain to see.
+    size * (columns < 2 ? 2.75 : 1.9),
   );
   const treeWidth = columns * columnPitch + size;
   const width = Math.min(available.width, Math.max(listed ? 260 : 190, treeWidth + 2 * SIDE_ROOM));

@@ -22,14 +22,13 @@ import { say, type Queue, type QueueCue } from './model';
 
 const LANE_EDGE = BEND_RADIUS + HALF_LANE;
 const LEFT = WAY_OUT.x - CELL.width / 2 - 4;
-const STRIP_TOP = LANE_EDGE + 8;
+/** The height of the way from the exit to the strip, which a short canvas shares with the front marker. */
+const EXIT_LANE = 26;
 const SIGN_OFFSET = CELL.height / 2 + 12;
-/** One row of the output strip, kept free so that the lane stays put when the first value leaves. */
-const STRIP_ROOM = 40;
 
 export function layout(
   { state, tones, cue = {} }: Snapshot<Queue, QueueCue>,
-  { translate }: LayoutContext,
+  { viewport, translate }: LayoutContext,
 ): Scene {
   const { items, outputs } = state;
   const { entering, leaving, frontAt } = cue;
@@ -67,7 +66,9 @@ export function layout(
   }
 
   const strip = { title: translate(say('outputs')), items: outputs, width: LANE_RIGHT - LEFT - 4 };
-  shapes.push(...outputStrip(strip, { x: LEFT + 4, y: STRIP_TOP }, tones, { route: viaLane(STRIP_TOP + 5) }));
+  const stripBottom = -LANE_EDGE - MARKER_BAND - 4 - (viewport.height > 300 ? EXIT_LANE : 0);
+  const arrival = { route: viaLane(stripBottom + EXIT_LANE / 2) };
+  shapes.push(...outputStrip(strip, { x: LEFT + 4, y: stripBottom - stripHeight(strip) }, tones, arrival));
 
   const isBare = rear < 0 && outputs.length === 0;
   return {
@@ -77,7 +78,7 @@ export function layout(
       left: LEFT,
       right: LANE_RIGHT + 2,
       top: -LANE_EDGE - (isBare ? 0 : MARKER_BAND + 1),
-      bottom: isBare ? LANE_EDGE : STRIP_TOP + Math.max(STRIP_ROOM, stripHeight(strip)),
+      bottom: LANE_EDGE,
     },
     focus: shapes.find(({ tone }) => tone !== 'idle'),
   };
