@@ -4,7 +4,8 @@ const ESM_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify',
+  '@shopify/flash-list',
+  '@shopify/react-native-skia/jest',
   'lucide-react-native',
   'i18n-js',
   'make-plural',
@@ -23,6 +24,8 @@ const project = (platform) => ({
   moduleNameMapper: {
     '^@/services/ads/plugged$': '<rootDir>/test/standIns/ads',
     '^@/services/storage/backend$': '<rootDir>/test/standIns/storage',
+    // Skia's mock asks for a build that would have to be compiled first.
+    '^(@shopify/react-native-skia)/lib/module/(.*)$': '$1/lib/commonjs/$2',
     '^@/(.*)$': '<rootDir>/src/$1',
   },
   roots: ['<rootDir>/src', '<rootDir>/test'],

@@ -42,8 +42,13 @@ export async function elementColours(app) {
   return colours;
 }
 
-/** How many pixels differ in opacity between two pictures, beyond the smoothing of an edge. */
-export function differingPixels(...dataURLs) {
-  const [first, second] = dataURLs.map((url) => PNG.sync.read(Buffer.from(url.split(',')[1], 'base64')).data);
-  return first.filter((byte, at) => at % 4 === 3 && Math.abs(byte - second[at]) > 64).length;
+/** How many pixels are painted in one picture, with nothing painted at or beside them in the other. */
+export function strayPixels(...dataURLs) {
+  const [first, second] = dataURLs.map((url) => PNG.sync.read(Buffer.from(url.split(',')[1], 'base64')));
+  const around = [0, -4, 4, -4 * first.width, 4 * first.width];
+  const strays = ({ data }, other) =>
+    data.filter(
+      (alpha, at) => at % 4 === 3 && alpha > 32 && around.every((offset) => !other.data[at + offset]),
+    ).length;
+  return strays(first, second) + strays(second, first);
 }

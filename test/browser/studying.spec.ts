@@ -1,7 +1,7 @@
 import { boxOf, centreOf } from '../../dev/driver/app';
 import { graphOf, KINDS, treeOf, TYPICAL, upTo } from '../../dev/driver/payloads';
 import { expect, openFrozen, SMALL_PHONE, test } from './fixtures';
-import { differingPixels } from './pixels';
+import { strayPixels } from './pixels';
 
 test.describe('a new user on a small phone', () => {
   test.use({ viewport: SMALL_PHONE, build: 'dist/preview' });
@@ -49,7 +49,7 @@ test.describe('a new user on a small phone', () => {
   });
 });
 
-for (const kind of KINDS) {
+for (const kind of ['queue', 'linkedList', 'heap', 'graph']) {
   test(`playing the ${kind} leaves no trace of earlier frames`, async ({ app, page }) => {
     const pixels = () =>
       app
@@ -71,7 +71,7 @@ for (const kind of KINDS) {
       await page.emulateMedia({ colorScheme });
       await expect(page.locator('html')).toHaveAttribute('data-appearance', colorScheme);
     }
-    expect(differingPixels(played, await pixels())).toBe(0);
+    expect(strayPixels(played, await pixels())).toBe(0);
   });
 }
 

@@ -66,6 +66,12 @@ test.describe('after one visit', () => {
     ).send('Page.getInstallabilityErrors');
     expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
 
+    const manifest = await page.evaluate(async () =>
+      (await fetch(document.querySelector('[rel=manifest]').href)).json(),
+    );
+    expect(manifest).toMatchObject({ name: 'Nodori', start_url: '/', display: 'standalone' });
+    expect(manifest.icons.map(({ sizes }) => sizes)).toEqual(expect.arrayContaining(['192x192', '512x512']));
+
     await context.setOffline(true);
     await app.open('/queue');
     await app.run('enqueue', { value: 7 });
