@@ -2,9 +2,11 @@ import fc from 'fast-check';
 
 import { fitsReadably } from '@/animation/camera';
 import { sampleFrame } from '@/animation/sampleFrame';
+import { changesBetween } from '@/canvas/web/changes';
 import { formatNumber } from '@/i18n/message';
 import { structureOf, STRUCTURES } from '@/structures';
 
+import { OPERATIONS } from '../../dev/driver/operations';
 import { graphOf, listOf, pairsAmong, treeOf, upTo } from '../../dev/driver/payloads';
 import { anyCalls, runs } from '../support/arbitraries';
 import { crossings, faultsAtRest, jumps } from '../support/faults';
@@ -67,6 +69,17 @@ describe.each(STRUCTURES)('$kind', (structure) => {
       const previous = index === 0 ? frames[0][1] : sampleFrame(reels[index - 1].timeline, Infinity, VIEWER);
       expect(jumps(previous, frames[0][1], 0.01)).toEqual([]);
     });
+  });
+
+  test('every operation shows something at once, and so does a second look or removal', () => {
+    const { setup } = structure.examples[0];
+    for (const [op, entries] of OPERATIONS[structure.kind] ?? []) {
+      const calls = upTo(entries ? 1 : 2).map(() => ({ op, ...entries }));
+      for (const { timeline } of reelsOf(structure, [...setup, ...calls], SMALL_PHONE).slice(setup.length)) {
+        const [start, soon] = [0, 0.1].map((progress) => sampleFrame(timeline, progress, VIEWER));
+        expect([op, changesBetween(start, soon).areas.length > 0]).toEqual([op, true]);
+      }
+    }
   });
 
   test('the last frame shows the saved state', () => {

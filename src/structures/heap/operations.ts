@@ -1,6 +1,16 @@
 import { ITEM_CAPACITY, newItem, output } from '../core/item';
 import type { Inputs, Operation, Script } from '../core/operation';
-import { MODES, parentOf, say, type Heap, type HeapCue, type Mode } from './model';
+import {
+  belongsAbove,
+  leftOf,
+  MODES,
+  parentOf,
+  rightOf,
+  say,
+  type Heap,
+  type HeapCue,
+  type Mode,
+} from './model';
 import { siftDown, siftUp } from './sift';
 
 const levelOf = (index: number): number => Math.floor(Math.log2(index + 1));
@@ -56,7 +66,11 @@ function* setMode(heap: Heap, inputs: Inputs): Script<HeapCue> {
   const { items } = heap;
   const mode = inputs.mode as Mode;
   heap.mode = mode;
-  yield { say: say(`${mode}Rule`), line: 'rule', cost: { swaps: 0 } };
+  const outOfOrder = items.filter(({ value }, index) =>
+    items.slice(leftOf(index), rightOf(index) + 1).some((child) => belongsAbove(mode, child.value, value)),
+  );
+  const light = Object.fromEntries(outOfOrder.map(({ id }) => [id, 'active' as const]));
+  yield { say: say(`${mode}Rule`), line: 'rule', light, cost: { swaps: 0 } };
   if (items.length < 2) return;
 
   for (let index = parentOf(items.length - 1); index >= 0; index--) {

@@ -17,6 +17,7 @@ export const en = {
     newFront: '**front moves on to %{next}.** The values stay put.',
     dequeued: '**%{value} came out first.** Nothing had to be shifted: only front moved.',
     dequeuedLast: '**%{value} came out,** and the queue is now empty.',
+    look: '**Look at the place** that front points to.',
     peeked: '**The front is %{value}:** it is next to leave. Nothing was removed.',
     wayIn: 'IN',
     wayOut: 'OUT',

@@ -19,6 +19,7 @@ export const ja: Translation<typeof en> = {
     newFront: '**front を %{next} の位置へ進めます。**値は動かしません。',
     dequeued: '**%{value} を取り出しました。**front が進むだけで、値をずらす必要はありません。',
     dequeuedLast: '**%{value} を取り出しました。**キューは空になりました。',
+    look: '**front が指す位置**を見ます。',
     peeked: '**先頭は %{value} です。**値は取り出しません。',
     wayIn: '入口',
     wayOut: '出口',

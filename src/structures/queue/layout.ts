@@ -1,4 +1,4 @@
-import type { Point } from '@/animation/geometry';
+import { mixPoints, type Point } from '@/animation/geometry';
 import { viaLane } from '@/animation/routes';
 import type { Scene, SceneShape } from '@/animation/scene';
 
@@ -31,7 +31,7 @@ export function layout(
   { viewport, translate }: LayoutContext,
 ): Scene {
   const { items, outputs } = state;
-  const { entering, leaving, frontAt } = cue;
+  const { entering, leaving, isLeaning, frontAt } = cue;
   const first = frontAt === undefined ? 0 : 1;
   const rear = first + items.length - (entering ? 0 : 1);
   const onLane = (item: Item, place: Point): SceneShape =>
@@ -52,7 +52,7 @@ export function layout(
     ),
     ...PLACES.map((place, index) =>
       index >= first && index < first + items.length
-        ? onLane(items[index - first], place)
+        ? onLane(items[index - first], isLeaning && index === 0 ? mixPoints(place, WAY_OUT, 0.4) : place)
         : slot(`slot.${index}`, { ...place, ...CELL }, tones),
     ),
   ];

@@ -15,6 +15,8 @@ export interface QueueCue {
   entering?: Item;
   /** A value at the way out. */
   leaving?: Item;
+  /** The front item leans a little way out of the lane. */
+  isLeaning?: boolean;
   /** Where the front marker is while the first place stands empty, before the belt moves up. */
   frontAt?: 0 | 1;
 }

@@ -40,7 +40,8 @@ function* dequeue(queue: Queue): Script<QueueCue> {
 
 function* front({ items }: Queue): Script<QueueCue> {
   const [{ id, value }] = items;
-  yield { say: say('peeked', { value }), line: 'answer', mark: { [id]: 'active' } };
+  yield { say: say('look'), line: 'answer', mark: { [id]: 'active' }, cue: { isLeaning: true }, brief: true };
+  yield { say: say('peeked', { value }), line: 'answer' };
 }
 
 export const operations: Operation<Queue, QueueCue>[] = [
