@@ -19,11 +19,11 @@ export const TINT_MS = 200;
 type Timing = NonNullable<Motion['timing']>;
 
 const TIMINGS: Record<Timing, Pick<AnimationStep, 'delayMs' | 'durationMs'>> = {
-  first: { delayMs: 0, durationMs: 220 },
+  first: { delayMs: 0, durationMs: MOVE_MS / 2 },
   early: { delayMs: 0, durationMs: 340 },
   whole: { delayMs: 0, durationMs: MOVE_MS },
   late: { delayMs: MOVE_MS - 340, durationMs: 340 },
-  last: { delayMs: MOVE_MS - 220, durationMs: 220 },
+  last: { delayMs: MOVE_MS / 2, durationMs: MOVE_MS / 2 },
 };
 
 /** One element's share of the change between two scenes. */
