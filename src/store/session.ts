@@ -25,6 +25,8 @@ export const usePlace = create<Place>(() => ({ screen: 'Home' }));
 
 export function changePlace(to: Place): void {
   const from = usePlace.getState();
+  // In a browser, closing a sheet is a navigation too.
+  if (to.screen === from.screen && to.kind === from.kind) return;
   usePlace.setState(to, true);
   const isHomecoming = from.screen === 'Visualizer' && to.screen === 'Home' && !isBusy();
   if (to.kind !== from.kind) closePlayback();

@@ -113,9 +113,12 @@ test('reset and examples can be undone', async ({ app, page }) => {
 
   await page.clock.resume();
   await app.tap('open-examples');
+  const sheetClosed = page.evaluate(
+    () => new Promise((done) => addEventListener('popstate', () => setTimeout(done))),
+  );
   await app.tap('example-sort');
-  await app.press('End');
-  await app.tap('undo');
+  await sheetClosed;
+  await app.tap('toast-undo');
   expect(await app.saved('heap')).toEqual(original);
 });
 
@@ -169,6 +172,13 @@ test('a tree too deep for the screen says so, and can be dragged or shown whole'
   await expect(app.get('out-of-view')).toHaveText(/more above.*more below/);
   await app.tap('see-whole');
   await expect(page.getByTestId('out-of-view')).toBeEmpty();
+});
+
+test('an open log reads newest first', async ({ app, page }) => {
+  await page.setViewportSize({ width: 960, height: 600 });
+  await app.open('/stack');
+  for (const value of [1, 2, 3]) await app.run('push', { value });
+  await expect(app.get('log-entry')).toHaveText([/^push\(3/, /^push\(2/, /^push\(1/]);
 });
 
 test('rotating keeps the step', async ({ app, page }) => {

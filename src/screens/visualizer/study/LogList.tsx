@@ -8,9 +8,6 @@ import { LogRow } from './LogRow';
 import { NothingYet } from './NothingYet';
 import { useLog } from './useLog';
 
-/** New entries go on top, and the list must show them instead of holding its place. */
-const FOLLOW_NEWEST = { disabled: true };
-
 const Entries = memo(function Entries({ entries }: { entries: LogEntry[] }): ReactNode {
   const { t } = useTranslator();
   const [openId, setOpenId] = useState<string>();
@@ -20,11 +17,13 @@ const Entries = memo(function Entries({ entries }: { entries: LogEntry[] }): Rea
 
   return (
     <FlashList
+      // A new entry starts the list afresh: at the top, and with its rows in reading order.
+      key={entries[0].id}
       testID="log"
       data={entries}
       extraData={openId}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={FOLLOW_NEWEST}
+
       renderItem={({ item }) => <LogRow entry={item} isOpen={item.id === openId} onToggle={toggle} />}
     />
   );
