@@ -55,6 +55,19 @@ const repeatedIds = ({ sprites }) =>
 export const faultsAtRest = (frame) =>
   [overlaps, badLabels, looseEnds, repeatedIds].flatMap((find) => find(frame));
 
+/** Travelling markers that are under a resting element, in a frame of this transition. */
+export function coveredMarkers({ sprites }, { shapes }) {
+  const travelling = new Set(shapes.filter(({ path }) => path).map(({ to }) => to.id));
+  const shown = sprites.filter(({ opacity }) => opacity > 0.5);
+  const markers = shown.filter(({ to }) => to.look === 'marker' && travelling.has(to.id));
+  const elements = shown.filter(({ to }) => to.look === 'element' && !travelling.has(to.id));
+  return markers.flatMap((marker) =>
+    elements
+      .filter((element) => gapBetween(marker, element) < -TOLERANCE)
+      .map((element) => `${nameOf(marker)} is under ${nameOf(element)}`),
+  );
+}
+
 export function crossings({ wires }) {
   const side = (a, b, c) => Math.sign((b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x));
   const straddles = ([a, b], [c, d]) => side(a, b, c) * side(a, b, d) < 0;

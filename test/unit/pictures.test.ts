@@ -9,7 +9,7 @@ import { structureOf, STRUCTURES } from '@/structures';
 import { OPERATIONS } from '../../dev/driver/operations';
 import { graphOf, listOf, pairsAmong, treeOf, upTo } from '../../dev/driver/payloads';
 import { anyCalls, runs } from '../support/arbitraries';
-import { crossings, faultsAtRest, jumps } from '../support/faults';
+import { coveredMarkers, crossings, faultsAtRest, jumps } from '../support/faults';
 import { exampleTimelines, reelsOf, timelineOf, VIEWER } from '../support/reels';
 
 const SMALL_PHONE = { width: 324, height: 260 };
@@ -26,6 +26,16 @@ const anyCanvas = fc.oneof(
 );
 
 const FRAMES_PER_STEP = 10;
+
+const framesOf = (timeline) =>
+  upTo(timeline.transitions.length * FRAMES_PER_STEP + 1)
+    .map((count) => count / FRAMES_PER_STEP)
+    .map((progress) => [progress, sampleFrame(timeline, progress, VIEWER)]);
+
+const markersCoveredIn = ({ timeline }) =>
+  framesOf(timeline)
+    .slice(0, -1)
+    .flatMap(([progress, frame]) => coveredMarkers(frame, timeline.transitions[Math.floor(progress)]));
 
 /** Halves the time between two frames until what moves between them is shown to move by degrees. */
 function jumpsBetween(timeline, [start, before], [end, after]) {
@@ -62,13 +72,15 @@ describe.each(STRUCTURES)('$kind', (structure) => {
 
   test('nothing jumps, within an operation or from one to the next', () => {
     forEveryReel(4, ({ timeline }, index, reels) => {
-      const frames = upTo(timeline.transitions.length * FRAMES_PER_STEP + 1)
-        .map((count) => count / FRAMES_PER_STEP)
-        .map((progress) => [progress, sampleFrame(timeline, progress, VIEWER)]);
+      const frames = framesOf(timeline);
       expect(frames.slice(1).flatMap((frame, at) => jumpsBetween(timeline, frames[at], frame))).toEqual([]);
       const previous = index === 0 ? frames[0][1] : sampleFrame(reels[index - 1].timeline, Infinity, VIEWER);
       expect(jumps(previous, frames[0][1], 0.01)).toEqual([]);
     });
+  });
+
+  test('no marker passes under a resting element', () => {
+    forEveryReel(4, (reel) => expect(markersCoveredIn(reel)).toEqual([]));
   });
 
   test('every operation shows something at once, and so does a second look or removal', () => {
@@ -155,4 +167,12 @@ test.each([
     );
     expect(Math.min(x, y, SMALL_PHONE.width - x, SMALL_PHONE.height - y)).toBeGreaterThan(10);
   }
+});
+
+test('the array’s pointer keeps clear of the values, going left and changing rows', () => {
+  const calls = [
+    ...upTo(12).map((index) => ({ op: 'insert', index, value: index })),
+    ...[5, 0, 11, 1].map((index) => ({ op: 'get', index })),
+  ];
+  expect(reelsOf(structureOf('array'), calls, SMALL_PHONE).flatMap(markersCoveredIn)).toEqual([]);
 });

@@ -43,19 +43,19 @@ export function layout(
   }
 
   if (cue) {
-    // The lower row is reached from below, so that nothing passes through the upper one.
+    // The lower row is reached from below and has its own pointer, so nothing passes through the upper one.
     const box = boxAt(cue.index);
     const isUpper = box.y === 0;
     if (cue.held) {
       shapes.push(itemShape(cue.held, { ...box, y: box.y + (isUpper ? HELD_ABOVE : HELD_BELOW) }, tones));
     } else {
       const pointer = marker(
-        'pointer',
+        isUpper ? 'pointer.upper' : 'pointer.lower',
         `a[${cue.index}]${cue.read === undefined ? '' : ` = ${formatNumber(cue.read)}`}`,
         { x: box.x, y: box.y - CELL.height / 2 - 1 },
         'down',
       );
-      shapes.push({ ...pointer, motion: { enterFrom: { x: pointer.x, y: pointer.y - 14 }, route: arc(10) } });
+      shapes.push({ ...pointer, motion: { enterFrom: { x: pointer.x, y: pointer.y - 14 } } });
     }
   }
 

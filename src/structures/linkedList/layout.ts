@@ -34,7 +34,8 @@ export function layout(
   const order = waiting
     ? [...state.line.slice(0, waiting.index), waiting.node, ...state.line.slice(waiting.index)]
     : state.line;
-  const rowOf = ({ id }: Pointer): number => Math.floor(order.findIndex((node) => node.id === id) / columns);
+  const rowOf = ({ id }: Pick<Pointer, 'id'>): number =>
+    Math.floor(order.findIndex((node) => node.id === id) / columns);
   const rowY = (row: number): number =>
     row * rowPitch + (waiting && row > rowOf(waiting.node) ? MAKE_WAY : 0);
   const placeOf = (node: ListNode, index: number): Point => ({
@@ -77,7 +78,8 @@ export function layout(
 
   if (cursor) {
     const tip = { x: valueX(byId[cursor.id]) - 2, y: boundsOf(byId[cursor.id]).bottom };
-    shapes.push(marker('cursor', cursor.name, tip, 'up'));
+    // Each row has its own, so it fades from one row to the next and never passes under a node.
+    shapes.push(marker(`cursor.${rowOf(cursor)}`, cursor.name, tip, 'up'));
   }
   for (let index = 1; !last && index < HINTED_NODES; index++) {
     shapes.push(slot(`hint.${index}`, { x: index * COLUMN_PITCH - 12, y: 0, ...NODE }, tones));
