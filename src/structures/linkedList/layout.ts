@@ -51,7 +51,7 @@ export function layout(
   // Its arrow is a real link, which can swing.
   delete head.pointing;
   const last = nodes.at(-1);
-  const lastRowY = rowY(Math.floor(Math.max(0, nodes.length - 1) / columns));
+  const lastRowY = last ? rowY(rowOf(last)) : 0;
   const nullStart = { x: last ? last.x + COLUMN_PITCH - NODE.width / 2 : head.x - 10, y: lastRowY };
   const shapes: SceneShape[] = [head, ...nodes, { ...heading(NULL_ID, 'null', nullStart), motion }];
 
