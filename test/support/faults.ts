@@ -17,7 +17,7 @@ function gapBetween(a, b) {
 
 const gapToPoint = (sprite, { x, y }) => gapBetween(sprite, { x, y, width: 0, height: 0, radius: 0 });
 
-function overlaps({ sprites }) {
+export function overlaps({ sprites }) {
   const solid = sprites.filter(({ to }) => to.label !== '');
   return pairsOf(solid)
     .filter(([a, b]) => (a.y - b.y) ** 2 * 4 < (a.height + b.height) ** 2 && gapBetween(a, b) < -TOLERANCE)

@@ -9,7 +9,7 @@ import { structureOf, STRUCTURES } from '@/structures';
 import { OPERATIONS } from '../../dev/driver/operations';
 import { graphOf, listOf, pairsAmong, treeOf, upTo } from '../../dev/driver/payloads';
 import { anyCalls, runs } from '../support/arbitraries';
-import { coveredMarkers, crossings, faultsAtRest, jumps } from '../support/faults';
+import { coveredMarkers, crossings, faultsAtRest, jumps, overlaps } from '../support/faults';
 import { exampleTimelines, reelsOf, timelineOf, VIEWER } from '../support/reels';
 
 const SMALL_PHONE = { width: 324, height: 260 };
@@ -169,10 +169,13 @@ test.each([
   }
 });
 
-test('the array’s pointer keeps clear of the values, going left and changing rows', () => {
+test('the array’s pointer keeps clear of values and indices, going left and changing rows', () => {
   const calls = [
     ...upTo(12).map((index) => ({ op: 'insert', index, value: index })),
     ...[5, 0, 11, 1].map((index) => ({ op: 'get', index })),
   ];
-  expect(reelsOf(structureOf('array'), calls, SMALL_PHONE).flatMap(markersCoveredIn)).toEqual([]);
+  const reels = reelsOf(structureOf('array'), calls, SMALL_PHONE);
+  expect(reels.flatMap(markersCoveredIn)).toEqual([]);
+  const framesOfGets = reels.slice(-4).flatMap(({ timeline }) => framesOf(timeline));
+  expect(framesOfGets.flatMap(([, frame]) => overlaps(frame))).toEqual([]);
 });

@@ -55,7 +55,8 @@ export function layout(
         { x: box.x, y: box.y - CELL.height / 2 - 1 },
         'down',
       );
-      shapes.push({ ...pointer, motion: { enterFrom: { x: pointer.x, y: pointer.y - 14 } } });
+      const drop = isUpper ? 14 : 0;
+      shapes.push({ ...pointer, motion: { enterFrom: { x: pointer.x, y: pointer.y - drop } } });
     }
   }
 
