@@ -33,6 +33,9 @@ export function via(...corners: Point[]): Route {
 /** Sideways, then up or down into place. */
 export const acrossFirst: Route = (from, to) => via({ x: to.x, y: from.y })(from, to);
 
+/** Moves along the y axis to `to.y`, then along the x axis. */
+export const routeVerticalFirst: Route = (from, to) => via({ x: from.x, y: to.y })(from, to);
+
 /** `inRow` within a row; between the rows when a shape wraps from one row's end to the next's start. */
 export function wrapping(inRow: Route, columnPitch: number): Route {
   return (from, to) => {

@@ -1,3 +1,4 @@
+import { sampleFrame } from '@/animation/sampleFrame';
 import { buildTimeline } from '@/animation/timeline';
 import { translators } from '@/i18n/translator';
 import { runExample } from '@/structures/core/example';
@@ -26,3 +27,12 @@ export function reelsOf(structure, calls, viewport, locale) {
 
 export const exampleTimelines = (structure, viewport) =>
   structure.examples.map(({ id }) => timelineOf(structure, runExample(structure, id).steps, viewport));
+
+/** Returns `[progress, frame]` pairs at even intervals, including the first and the last frame. */
+export function sampleFrames(timeline, framesPerStep = 10) {
+  const frameCount = timeline.transitions.length * framesPerStep + 1;
+  return Array.from({ length: frameCount }, (_, frameIndex) => {
+    const progress = frameIndex / framesPerStep;
+    return [progress, sampleFrame(timeline, progress, VIEWER)];
+  });
+}

@@ -10,30 +10,19 @@ import { OPERATIONS } from '../../dev/driver/operations';
 import { graphOf, listOf, pairsAmong, treeOf, upTo } from '../../dev/driver/payloads';
 import { anyCalls, runs } from '../support/arbitraries';
 import { coveredMarkers, crossings, faultsAtRest, jumps, overlaps } from '../support/faults';
-import { exampleTimelines, reelsOf, timelineOf, VIEWER } from '../support/reels';
+import { exampleTimelines, reelsOf, sampleFrames, timelineOf, VIEWER } from '../support/reels';
+import { VIEWPORTS } from '../support/viewports';
 
-const SMALL_PHONE = { width: 324, height: 260 };
+const SMALL_PHONE = VIEWPORTS.smallPhone;
 
 /** From a small phone with its keyboard up to a large tablet. */
 const anyCanvas = fc.oneof(
-  fc.constantFrom(
-    SMALL_PHONE,
-    { width: 324, height: 150 },
-    { width: 356, height: 410 },
-    { width: 463, height: 175 },
-  ),
+  fc.constantFrom(SMALL_PHONE, { width: 324, height: 150 }, VIEWPORTS.phone, { width: 463, height: 175 }),
   fc.record({ width: fc.integer({ min: 284, max: 990 }), height: fc.integer({ min: 150, max: 860 }) }),
 );
 
-const FRAMES_PER_STEP = 10;
-
-const framesOf = (timeline) =>
-  upTo(timeline.transitions.length * FRAMES_PER_STEP + 1)
-    .map((count) => count / FRAMES_PER_STEP)
-    .map((progress) => [progress, sampleFrame(timeline, progress, VIEWER)]);
-
 const markersCoveredIn = ({ timeline }) =>
-  framesOf(timeline)
+  sampleFrames(timeline)
     .slice(0, -1)
     .flatMap(([progress, frame]) => coveredMarkers(frame, timeline.transitions[Math.floor(progress)]));
 
@@ -72,7 +61,7 @@ describe.each(STRUCTURES)('$kind', (structure) => {
 
   test('nothing jumps, within an operation or from one to the next', () => {
     forEveryReel(4, ({ timeline }, index, reels) => {
-      const frames = framesOf(timeline);
+      const frames = sampleFrames(timeline);
       expect(frames.slice(1).flatMap((frame, at) => jumpsBetween(timeline, frames[at], frame))).toEqual([]);
       const previous = index === 0 ? frames[0][1] : sampleFrame(reels[index - 1].timeline, Infinity, VIEWER);
       expect(jumps(previous, frames[0][1], 0.01)).toEqual([]);
@@ -176,6 +165,6 @@ test('the array’s pointer keeps clear of values and indices, going left and ch
   ];
   const reels = reelsOf(structureOf('array'), calls, SMALL_PHONE);
   expect(reels.flatMap(markersCoveredIn)).toEqual([]);
-  const framesOfGets = reels.slice(-4).flatMap(({ timeline }) => framesOf(timeline));
+  const framesOfGets = reels.slice(-4).flatMap(({ timeline }) => sampleFrames(timeline));
   expect(framesOfGets.flatMap(([, frame]) => overlaps(frame))).toEqual([]);
 });

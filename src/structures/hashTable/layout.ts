@@ -1,7 +1,7 @@
 import { usableSize } from '@/animation/camera';
 import { boundsOf, clamp } from '@/animation/geometry';
 import { MIN_FONT_SIZE, textWidth } from '@/animation/lettering';
-import { acrossFirst, straight, via } from '@/animation/routes';
+import { acrossFirst, routeVerticalFirst } from '@/animation/routes';
 import type { Link, Motion, Scene, SceneShape } from '@/animation/scene';
 import { formatNumber } from '@/i18n/message';
 
@@ -14,9 +14,16 @@ const WIDEST_PANEL = 300;
 const BUCKET_WIDTH = 30;
 const ARROW_LENGTH = 16;
 const INSET = 3;
-const JUMP_CLEARANCE = 56;
 
 const labelOf = ({ key, value }: Entry): string => (value === null ? key : `${key} : ${formatNumber(value)}`);
+
+const getEntryWidth = (entry: Entry): number => Math.max(36, textWidth(labelOf(entry), MIN_FONT_SIZE) + 18);
+
+/** The probe starts centred, or to the right of the longest chain so that it descends without crossing one. */
+function getProbeStartLeft(probe: Entry, chainsRight: number, panelWidth: number): number {
+  const maxLeft = panelWidth - getEntryWidth(probe);
+  return clamp(chainsRight + ARROW_LENGTH, maxLeft / 2, maxLeft);
+}
 
 function arrowsAlong(row: SceneShape[]): Link[] {
   return row.slice(1).map((entry, index) => ({
@@ -54,8 +61,8 @@ export function layout(
     });
   };
 
-  // The spare row closes only once the key has left it.
-  const withRow: Motion = { timing: cue && !cue.probe ? 'last' : 'whole' };
+  // The spare row opens before the probe enters it, and closes after the probe has left it.
+  const rowMotion: Motion = { timing: cue && !cue.probe ? 'last' : over ? 'first' : 'whole' };
   const rows = state.buckets.map((chain, bucket) => {
     const y = rowY(bucket < spareRow ? bucket : bucket + 1);
     const row = [
@@ -64,36 +71,33 @@ export function layout(
         String(bucket),
         { x: INSET + BUCKET_WIDTH / 2, y, width: BUCKET_WIDTH, height },
         tones,
-        { motion: withRow },
+        { motion: rowMotion },
       ),
     ];
     chain.forEach((entry, index) => {
       const left = boundsOf(row[index]).right + ARROW_LENGTH;
-      row.push(pill(entry, left, y, tones[entry.id] === 'inserted' ? { route: acrossFirst } : withRow));
+      row.push(pill(entry, left, y, tones[entry.id] === 'inserted' ? { route: acrossFirst } : rowMotion));
     });
     return row;
   });
 
-  const probeLeft = over
-    ? boundsOf(rows[over.bucket][over.position + 1]).left
-    : INSET + BUCKET_WIDTH + ARROW_LENGTH;
-  // It jumps round the ends of the chains that it skips.
-  const reach = Math.max(
-    probeLeft,
-    ...rows.slice(0, spareRow).flatMap((row) => row.map((shape) => boundsOf(shape).right)),
-  );
-  const x = Math.min(reach + JUMP_CLEARANCE, width - JUMP_CLEARANCE);
-  const jump = { route: spareRow === 0 ? straight : via({ x, y: rowY(0) }, { x, y: rowY(spareRow) }) };
-  const probe =
-    cue?.probe && pill(cue.probe.entry, probeLeft, rowY(spareRow), over?.position === -1 ? jump : {});
   const table = rows.flat();
+  const chainsRight = Math.max(...table.map((shape) => boundsOf(shape).right));
+
+  const createProbeShape = (entry: Entry): SceneShape => {
+    const left = over
+      ? boundsOf(rows[over.bucket][over.position + 1]).left
+      : getProbeStartLeft(entry, chainsRight, width);
+    return pill(entry, left, rowY(spareRow), over?.position === -1 ? { route: routeVerticalFirst } : {});
+  };
+  const probe = cue?.probe && createProbeShape(cue.probe.entry);
 
   return {
     shapes: [...working, ...table, ...(probe ? [probe] : [])],
     links: rows.flatMap(arrowsAlong),
     room: {
       left: 0,
-      right: Math.max(width, ...table.map((shape) => boundsOf(shape).right + INSET)),
+      right: Math.max(width, chainsRight + INSET),
       top: 0,
       bottom: tableTop + (BUCKET_COUNT + 1) * pitch,
     },

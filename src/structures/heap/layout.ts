@@ -1,6 +1,6 @@
 import { usableSize } from '@/animation/camera';
 import { clamp, type Box } from '@/animation/geometry';
-import { acrossFirst, arc } from '@/animation/routes';
+import { acrossFirst, arc, viaLane, type Route } from '@/animation/routes';
 import type { Scene, SceneShape } from '@/animation/scene';
 
 import { valuesOf } from '../core/item';
@@ -8,7 +8,7 @@ import type { LayoutContext, Snapshot } from '../core/structure';
 import { outputStrip, stripHeight } from '../layout/outputStrip';
 import { sapling } from '../layout/sapling';
 import { caption, heading, itemShape, slot, widthToHold } from '../layout/shapes';
-import { cellOf, say, type Heap, type HeapCue } from './model';
+import { cellOf, getDepth, say, type Heap, type HeapCue } from './model';
 import { edges, treeView, type Cells } from './treeView';
 
 const WIDEST = 312;
@@ -17,9 +17,24 @@ const CELL_HEIGHT = 26;
 const CELL_GAP = 3;
 /** A row of the array with its indices beneath. */
 const ARRAY_ROW = CELL_HEIGHT + 18;
-const TITLE_HEIGHT = 20;
-const SECTION_GAP = 12;
+/** The vertical distance from a row of cells to the lane in which a moving cell passes it. */
+const LANE_OFFSET = CELL_HEIGHT + CELL_GAP;
+/** Padding below the last row's indices, so that the canvas does not clip a cell in the lower lane. */
+const ARRAY_BOTTOM_PADDING = CELL_HEIGHT + LANE_OFFSET - ARRAY_ROW;
+/** The gap between the tree and the array. At its maximum it fits the array's title and the upper lane. */
+const MIN_SECTION_GAP = 12;
+const MAX_SECTION_GAP = LANE_OFFSET + CELL_GAP;
+/** The tree gets this height for each level before the section gap grows. */
+const RESERVED_LEVEL_HEIGHT = 36;
 const STRIP_GAP = 6;
+
+/** Within a row, a cell moves right above the row and left below it, so a swapped pair never collides. */
+const routeCell: Route = (from, to) => {
+  const changesRow = Math.abs(to.y - from.y) > CELL_HEIGHT;
+  if (changesRow) return arc(LANE_OFFSET)(from, to);
+  const laneY = to.x > from.x ? from.y - LANE_OFFSET : from.y + LANE_OFFSET;
+  return viaLane(laneY)(from, to);
+};
 
 function arrayView(
   cells: Cells,
@@ -28,7 +43,7 @@ function arrayView(
 ): SceneShape[] {
   return cells.flatMap((item, index) => {
     const box = boxAt(index);
-    const motion = item && cue?.moving?.includes(item.id) ? { route: arc(CELL_HEIGHT + 2) } : undefined;
+    const motion = item && cue?.moving?.includes(item.id) ? { route: routeCell } : undefined;
     return [
       caption(`arrayIndex.${index}`, String(index), { x: box.x, y: box.y + CELL_HEIGHT / 2 + 9 }),
       ...(!item || cue?.pair?.includes(index) ? [slot(`cell.${index}`, box, tones)] : []),
@@ -49,25 +64,27 @@ export function layout(snapshot: Snapshot<Heap, HeapCue>, { viewport, translate 
   const columns = cells.length * narrowestCell <= width ? cells.length : Math.ceil(cells.length / 2);
   const cellPitch = clamp(width / columns, narrowestCell, 44);
   const strip = { title: translate(say('outputs')), items: state.outputs, width };
-  const titleHeight = available.height > 280 ? TITLE_HEIGHT : 0;
-  const arrayHeight = titleHeight + Math.ceil(cells.length / columns) * ARRAY_ROW;
+  const arrayHeight = Math.ceil(cells.length / columns) * ARRAY_ROW;
   const header = state.outputs.length > 0 ? stripHeight(strip) + STRIP_GAP : 4;
 
-  const tree = treeView(cells, width, available.height - header - SECTION_GAP - arrayHeight, snapshot);
-  const arrayTop = Math.max(...tree.map(({ y, height }) => y + height / 2)) + SECTION_GAP;
+  const freeHeight = available.height - header - arrayHeight - ARRAY_BOTTOM_PADDING;
+  const levelCount = getDepth(cells.length - 1) + 1;
+  const sectionGap = clamp(freeHeight - levelCount * RESERVED_LEVEL_HEIGHT, MIN_SECTION_GAP, MAX_SECTION_GAP);
+  const tree = treeView(cells, width, freeHeight - sectionGap, snapshot);
+  const arrayTop = Math.max(...tree.map(({ y, height }) => y + height / 2)) + sectionGap;
   const arrayLeft = (-columns * cellPitch) / 2;
   const array = arrayView(
     cells,
     (index) => ({
       x: arrayLeft + ((index % columns) + 0.5) * cellPitch,
-      y: arrayTop + titleHeight + Math.floor(index / columns) * ARRAY_ROW + CELL_HEIGHT / 2,
+      y: arrayTop + Math.floor(index / columns) * ARRAY_ROW + CELL_HEIGHT / 2,
       width: cellPitch - CELL_GAP,
       height: CELL_HEIGHT,
     }),
     snapshot,
   );
-  if (titleHeight > 0)
-    array.push(heading('array', translate(say('array')), { x: arrayLeft + 2, y: arrayTop + 9 }));
+  if (sectionGap === MAX_SECTION_GAP)
+    array.push(heading('array', translate(say('array')), { x: arrayLeft + 2, y: arrayTop - 11 }));
 
   // The strip is above the tree, so the root gets there along its own level and passes nothing.
   const stripTop = -tree[0].height / 2 - header;
@@ -78,10 +95,14 @@ export function layout(snapshot: Snapshot<Heap, HeapCue>, { viewport, translate 
     cue?.isRootVacant ? { route: acrossFirst } : undefined,
   );
 
+  // The padding shrinks if the scene would overflow.
+  const arrayBottom = arrayTop + arrayHeight;
+  const sceneBottom = clamp(stripTop + available.height, arrayBottom, arrayBottom + ARRAY_BOTTOM_PADDING);
+
   return {
     shapes: [...tree, ...array, ...outputs],
     links: edges(cells.length, cue?.pair),
-    room: { left: -width / 2, right: width / 2, top: stripTop, bottom: arrayTop + arrayHeight },
+    room: { left: -width / 2, right: width / 2, top: stripTop, bottom: sceneBottom },
     focus: tree.find(({ tone }) => tone === 'active' || tone === 'inserted'),
   };
 }

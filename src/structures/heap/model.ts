@@ -28,6 +28,7 @@ export const say = messagesIn<typeof en.say>('heap.say');
 export const parentOf = (index: number): number => Math.floor((index - 1) / 2);
 export const leftOf = (index: number): number => 2 * index + 1;
 export const rightOf = (index: number): number => 2 * index + 2;
+export const getDepth = (index: number): number => Math.floor(Math.log2(index + 1));
 
 /** Strict, so that equal values never swap. */
 export const belongsAbove = (mode: Mode, a: number, b: number): boolean => (mode === 'min' ? a < b : a > b);

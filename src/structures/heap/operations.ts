@@ -2,6 +2,7 @@ import { ITEM_CAPACITY, newItem, output } from '../core/item';
 import type { Inputs, Operation, Script } from '../core/operation';
 import {
   belongsAbove,
+  getDepth,
   leftOf,
   MODES,
   parentOf,
@@ -12,8 +13,6 @@ import {
   type Mode,
 } from './model';
 import { siftDown, siftUp } from './sift';
-
-const levelOf = (index: number): number => Math.floor(Math.log2(index + 1));
 
 function* insert(heap: Heap, { value }: Inputs): Script<HeapCue> {
   const end = heap.items.length;
@@ -30,7 +29,7 @@ function* insert(heap: Heap, { value }: Inputs): Script<HeapCue> {
   if (end === 0) return;
 
   const index = yield* siftUp(heap, end);
-  const count = levelOf(end) - levelOf(index);
+  const count = getDepth(end) - getDepth(index);
   const closing = count === 0 ? 'stayed' : index === 0 ? 'reachedRoot' : 'climbed';
   yield { say: say(closing, { value, index, count }), line: 'done', mark };
 }

@@ -1,5 +1,5 @@
 import { clamp, type Box } from '@/animation/geometry';
-import { arc, via } from '@/animation/routes';
+import { arc, viaLane, type Route } from '@/animation/routes';
 import type { Link, SceneShape } from '@/animation/scene';
 
 import { valuesOf, type Item } from '../core/item';
@@ -8,7 +8,8 @@ import { caption, itemShape, slot, widthToHold } from '../layout/shapes';
 import { extentOf, tidyTree, type Branch } from '../layout/tidyTree';
 import { leftOf, parentOf, rightOf, type Heap, type HeapCue } from './model';
 
-const INDEX_ROOM = 19;
+const INDEX_WIDTH = 19;
+const HORIZONTAL_PADDING = 12;
 
 /** What each index holds. The root is empty just after an extraction. */
 export type Cells = (Item | undefined)[];
@@ -35,18 +36,21 @@ export function treeView(
 ): SceneShape[] {
   const places = tidyTree(branchAt(0, cells.length));
   const { middle, columns, levels } = extentOf(places);
-  const nodeWidth = widthToHold(valuesOf(state.items), clamp(height / levels - 10, 26, 32));
+  const contentWidth = width - 2 * HORIZONTAL_PADDING;
+  const maxNodeHeight = height / levels - 10;
+  const maxWidthWithIndices = (contentWidth - columns * INDEX_WIDTH) / (columns + 1);
+  const preferredWidth = clamp(Math.min(maxNodeHeight, maxWidthWithIndices), 26, 32);
+  const nodeWidth = widthToHold(valuesOf(state.items), preferredWidth);
   // On a short canvas the circles flatten to pills, to keep both views in sight.
-  const nodeHeight = clamp(height / levels - 10, 22, nodeWidth);
+  const nodeHeight = clamp(maxNodeHeight, 22, nodeWidth);
   const levelPitch = clamp((height - nodeHeight) / Math.max(1, levels - 1), nodeHeight + 12, nodeHeight + 24);
-  const columnPitch = clamp((width - nodeWidth - 24) / Math.max(1, columns), nodeWidth + 4, 68);
-  // Where they would be cramped, the indices are left to the array.
-  const hasIndices = columnPitch - nodeWidth >= INDEX_ROOM;
+  const columnPitch = clamp((contentWidth - nodeWidth) / Math.max(1, columns), nodeWidth + 4, 68);
+  // If wide labels leave less than INDEX_WIDTH between nodes, only the array shows indices.
+  const hasIndices = columnPitch - nodeWidth >= INDEX_WIDTH;
 
-  // A swapping pair pass each other; the last value goes up the gap between the root's two subtrees.
-  const route = cue?.pair
-    ? arc(nodeWidth * 0.6)
-    : via({ x: -middle * columnPitch, y: (levels - 1.5) * levelPitch });
+  // The last leaf passes above the other leaves, then between the root's two subtrees.
+  const routeToRoot: Route = (from, to) => viaLane(from.y - levelPitch / 2)(from, to);
+  const route = cue?.pair ? arc(nodeWidth * 0.6) : routeToRoot;
   return places.flatMap(({ node: index, column, depth }) => {
     const box: Box = {
       x: (column - middle) * columnPitch,

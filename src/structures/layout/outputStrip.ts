@@ -38,7 +38,8 @@ export function outputStrip(strip: Strip, topLeft: Point, tones: Tones, arrival?
   const { title, items } = strip;
   if (items.length === 0) return [];
   const { chipWidth, columns } = measure(strip);
-  const shuffle = { route: wrapping(straight, chipWidth + GAP) };
+  // Existing outputs finish moving before the newest one arrives.
+  const reflowMotion: Motion = { route: wrapping(straight, chipWidth + GAP), timing: 'early' };
 
   const chips = items.map((item, index) => {
     const box = {
@@ -47,7 +48,9 @@ export function outputStrip(strip: Strip, topLeft: Point, tones: Tones, arrival?
       width: chipWidth,
       height: CHIP_HEIGHT,
     };
-    return itemShape(item, box, tones, { motion: index === items.length - 1 && arrival ? arrival : shuffle });
+    const motion = index === items.length - 1 && arrival ? arrival : reflowMotion;
+    return itemShape(item, box, tones, { motion });
   });
-  return [heading('outputs', title, { x: topLeft.x, y: topLeft.y + 7 }), ...chips];
+  const titleShape = heading('outputs', title, { x: topLeft.x, y: topLeft.y + 7 });
+  return [{ ...titleShape, motion: reflowMotion }, ...chips];
 }

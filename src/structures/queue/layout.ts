@@ -1,4 +1,5 @@
-import { mixPoints, type Point } from '@/animation/geometry';
+import { usableSize } from '@/animation/camera';
+import { clamp, mixPoints, type Point } from '@/animation/geometry';
 import { viaLane } from '@/animation/routes';
 import type { Scene, SceneShape } from '@/animation/scene';
 
@@ -22,7 +23,7 @@ import { say, type Queue, type QueueCue } from './model';
 
 const LANE_EDGE = BEND_RADIUS + HALF_LANE;
 const LEFT = WAY_OUT.x - CELL.width / 2 - 4;
-/** The height of the way from the exit to the strip, which a short canvas shares with the front marker. */
+/** The height of the lane between the front marker and the output strip. It shrinks if the scene would overflow. */
 const EXIT_LANE = 26;
 const SIGN_OFFSET = CELL.height / 2 + 12;
 
@@ -66,7 +67,9 @@ export function layout(
   }
 
   const strip = { title: translate(say('outputs')), items: outputs, width: LANE_RIGHT - LEFT - 4 };
-  const stripBottom = -LANE_EDGE - MARKER_BAND - 4 - (viewport.height > 300 ? EXIT_LANE : 0);
+  const markerTop = -LANE_EDGE - MARKER_BAND - 4;
+  const freeHeight = usableSize(viewport).height - (LANE_EDGE - markerTop) - stripHeight(strip);
+  const stripBottom = markerTop - clamp(freeHeight, 0, EXIT_LANE);
   const arrival = { route: viaLane(stripBottom + EXIT_LANE / 2) };
   shapes.push(...outputStrip(strip, { x: LEFT + 4, y: stripBottom - stripHeight(strip) }, tones, arrival));
 

@@ -1,0 +1,50 @@
+import { fitsReadably } from '@/animation/camera';
+import { boundsOf, distance } from '@/animation/geometry';
+import { sampleFrame } from '@/animation/sampleFrame';
+import { structureOf } from '@/structures';
+
+import { createCalls, DESCENDING_VALUES, repeatCall } from '../support/calls';
+import { reelsOf, sampleFrames, VIEWER } from '../support/reels';
+import { VIEWPORTS } from '../support/viewports';
+
+const isMovingElement = ({ from, to }) => to.look === 'element' && distance(from, to) > 0;
+
+describe.each(Object.entries(VIEWPORTS))('on the %s viewport', (_, viewport) => {
+  const createTimelines = (kind, calls) =>
+    reelsOf(structureOf(kind), calls, viewport).map(({ timeline }) => timeline);
+
+  function isClipped(sprite) {
+    const { left, top, right, bottom } = boundsOf(sprite);
+    return left < 0 || top < 0 || right > viewport.width || bottom > viewport.height;
+  }
+
+  function getVisibleLabels(timeline, progress) {
+    const { sprites } = sampleFrame(timeline, progress, VIEWER);
+    return sprites.filter((sprite) => !isClipped(sprite)).map((sprite) => sprite.to.label);
+  }
+
+  describe.each([
+    ['stack', 'push', 'pop'],
+    ['queue', 'enqueue', 'dequeue'],
+    ['heap', 'insert', 'extractTop'],
+  ])('filling and emptying the %s', (kind, insertOp, removeOp) => {
+    const calls = [...createCalls(insertOp, DESCENDING_VALUES), ...repeatCall(removeOp, 12)];
+
+    test('never requires panning', () => {
+      const shots = createTimelines(kind, calls).flatMap((timeline) => timeline.shots);
+      expect(shots.filter(({ bounds }) => !fitsReadably(bounds, viewport))).toEqual([]);
+    });
+
+    test('never clips a moving element', () => {
+      const frames = createTimelines(kind, calls).flatMap((timeline) => sampleFrames(timeline));
+      const sprites = frames.flatMap(([, frame]) => frame.sprites.filter(isMovingElement));
+      expect(sprites.filter(isClipped).map((sprite) => sprite.to.id)).toEqual([]);
+    });
+  });
+
+  test('a full heap of two-digit values shows its last index in both the tree and the array', () => {
+    const timeline = createTimelines('heap', createCalls('insert', DESCENDING_VALUES)).at(-1);
+    const labels = getVisibleLabels(timeline, timeline.transitions.length);
+    expect(labels.filter((label) => label === '11')).toHaveLength(2);
+  });
+});
