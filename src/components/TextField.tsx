@@ -91,6 +91,8 @@ export const useFieldStyles = themedStyles(({ colors }) => ({
     padding: 0,
     fontSize: textSize(18),
     color: colors.text,
+    // The container shows focus. The default outlineStyle, `auto`, ignores outlineWidth.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 }));

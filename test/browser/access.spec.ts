@@ -118,3 +118,9 @@ test.describe('when the device asks for reduced motion', () => {
     expect(Math.max(distance(start, early), distance(late, end))).toBeLessThan(2);
   });
 });
+
+test('a focused text input has no outline of its own inside the field’s border', async ({ app }) => {
+  await app.open('/stack');
+  await app.tap('field-value');
+  await expect(app.get('field-value')).toHaveCSS('outline', /solid 0px$/);
+});
