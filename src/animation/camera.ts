@@ -1,5 +1,5 @@
 import { boundsOf, clamp, enclose, mix, type Bounds, type Box, type Point, type Size } from './geometry';
-import type { Scene } from './scene';
+import type { Scene, Shape } from './scene';
 
 /** Maps a scene to the screen: `screen = scene × scale + (x, y)`. */
 export interface Camera extends Point {
@@ -17,9 +17,15 @@ export function project({ x, y }: Point, camera: Camera): Point {
   return { x: x * camera.scale + camera.x, y: y * camera.scale + camera.y };
 }
 
-export function projectBox(box: Box, camera: Camera): Box {
-  const { scale } = camera;
-  return { ...project(box, camera), width: box.width * scale, height: box.height * scale };
+/** Returns the camera that projects `shape`. For a sticky shape, it stops at the scene's left edge (x = 0). */
+export function getShapeCamera(shape: Shape, camera: Camera): Camera {
+  'worklet';
+  return shape.isSticky ? { ...camera, x: Math.max(camera.x, CANVAS_MARGIN) } : camera;
+}
+
+export function projectShape(shape: Shape, camera: Camera): Box {
+  const centre = project(shape, getShapeCamera(shape, camera));
+  return { ...centre, width: shape.width * camera.scale, height: shape.height * camera.scale };
 }
 
 export function mixCameras(from: Camera, to: Camera, share: number): Camera {

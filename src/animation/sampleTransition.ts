@@ -1,4 +1,4 @@
-import { project, type Camera } from './camera';
+import { getShapeCamera, project, type Camera } from './camera';
 import { MOVE_MS, TINT_MS, type AnimationStep, type LinkStep, type ShapeStep, type Transition } from './diff';
 import type { Frame, Sprite, Wire } from './frame';
 import { clamp, mix, outlineToward, type Point } from './geometry';
@@ -40,8 +40,8 @@ function sampleShape(step: ShapeStep, share: number, camera: Camera, grip: Grip 
   const scale = camera.scale * (to.look === 'element' ? mix(SEED_SCALE, 1, presence) : 1);
   // It travels at the smaller of its two sizes, so that it fits wherever it has to pass.
   const growth = path ? clamp(to.width < from.width ? blend * 2 : blend * 2 - 1, 0, 1) : blend;
-  const place = grip?.id === to.id ? grip : path ? pointAlong(path, blend) : to;
-  const { x, y } = project(place, camera);
+  const position = grip?.id === to.id ? grip : path ? pointAlong(path, blend) : to;
+  const { x, y } = project(position, getShapeCamera(to, camera));
   return {
     from,
     to,

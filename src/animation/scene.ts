@@ -20,6 +20,8 @@ export interface Shape extends Box {
   pointerCell?: number;
   /** The side on which a marker or caption has a small arrowhead. */
   pointing?: Direction;
+  /** Stays on screen when the camera pans horizontally. */
+  isSticky?: boolean;
 }
 
 /** How a shape gets to, or leaves, the place that a scene gives it. */

@@ -1,4 +1,4 @@
-import { projectBox, type Camera } from '@/animation/camera';
+import { projectShape, type Camera } from '@/animation/camera';
 import { clamp, type Box, type Size } from '@/animation/geometry';
 import type { Direction, Scene } from '@/animation/scene';
 import type { ElementInfo } from '@/structures/core/structure';
@@ -41,7 +41,7 @@ export function touchTargets(
   const placed = elements.flatMap((info) =>
     scene.shapes
       .filter(({ id }) => id === info.id || id === info.twinId)
-      .map((shape) => ({ id: shape.id, info, box: projectBox(shape, camera) })),
+      .map((shape) => ({ id: shape.id, info, box: projectShape(shape, camera) })),
   );
   const boxes = placed.map(({ box }) => box);
   return placed.map((target) => ({

@@ -47,4 +47,21 @@ describe.each(Object.entries(VIEWPORTS))('on the %s viewport', (_, viewport) => 
     const labels = getVisibleLabels(timeline, timeline.transitions.length);
     expect(labels.filter((label) => label === '11')).toHaveLength(2);
   });
+
+  describe('appending to a hash chain that is wider than the canvas', () => {
+    const collidingKeys = ['WWWWWWWM', 'WWWWWWMW', 'WWWWWMWW', 'WWWWMWWW', 'WWWMWWWW', 'WWMWWWWW'];
+    const calls = collidingKeys.map((key) => ({ op: 'put', key }));
+
+    test('shows the key and the buckets while the key is hashed', () => {
+      const timeline = createTimelines('hashTable', calls).at(-1);
+      expect(getVisibleLabels(timeline, 1)).toEqual(expect.arrayContaining([collidingKeys.at(-1), '0', '6']));
+    });
+
+    test('shows the formula after the buckets scroll off screen', () => {
+      const timeline = createTimelines('hashTable', calls).at(-1);
+      const labels = getVisibleLabels(timeline, timeline.transitions.length);
+      expect(labels).not.toContain('6');
+      expect(labels).toContain('686 mod 8 = 6');
+    });
+  });
 });

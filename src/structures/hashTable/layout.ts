@@ -91,9 +91,11 @@ export function layout(
     return pill(entry, left, rowY(spareRow), over?.position === -1 ? { route: routeVerticalFirst } : {});
   };
   const probe = cue?.probe && createProbeShape(cue.probe.entry);
+  // A long chain scrolls the buckets off screen, so the formula stays to show the bucket index.
+  const stickyFormula = working.map((shape) => ({ ...shape, isSticky: true }));
 
   return {
-    shapes: [...working, ...table, ...(probe ? [probe] : [])],
+    shapes: [...stickyFormula, ...table, ...(probe ? [probe] : [])],
     links: rows.flatMap(arrowsAlong),
     room: {
       left: 0,
@@ -101,6 +103,6 @@ export function layout(
       top: 0,
       bottom: tableTop + (BUCKET_COUNT + 1) * pitch,
     },
-    focus: probe ?? table.findLast(({ tone }) => tone !== 'idle'),
+    focus: over ? probe : table.findLast(({ tone }) => tone !== 'idle'),
   };
 }

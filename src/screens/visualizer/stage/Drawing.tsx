@@ -48,6 +48,7 @@ export function Drawing({ size }: { size: Size }): ReactNode {
       </GestureDetector>
       {(view.isOverflowing || view.isOwn) && (
         <OverflowControls
+          shapes={scenes[position].shapes}
           targets={targets}
           view={view}
           bounds={timeline.shots[position].bounds}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { scaleToFit } from '@/animation/camera';
+import { projectShape, scaleToFit } from '@/animation/camera';
 import type { Bounds, Size } from '@/animation/geometry';
-import type { Direction } from '@/animation/scene';
-import { emptiestCorner } from '@/canvas/emptiestCorner';
+import type { Direction, Shape } from '@/animation/scene';
+import { findOverlayAnchor } from '@/canvas/overlayAnchor';
 import type { TouchTarget } from '@/canvas/touchTargets';
 import type { PanZoom } from '@/canvas/usePanZoom';
 import { LocateFixedIcon, MaximizeIcon } from '@/components/icons';
@@ -16,9 +16,10 @@ import { themedStyles } from '@/theme/useTheme';
 
 const SIDES: Direction[] = ['up', 'left', 'right', 'down'];
 
-const FOOTPRINT = { width: 160, height: 52 };
+const CONTROLS_SIZE = { width: 160, height: 52 };
 
 interface OverflowControlsProps {
+  shapes: Shape[];
   targets: TouchTarget[];
   view: PanZoom;
   bounds: Bounds;
@@ -26,20 +27,26 @@ interface OverflowControlsProps {
 }
 
 /** Says how much is out of view, and switches between seeing the whole and following the action. */
-export function OverflowControls({ targets, view, bounds, viewport }: OverflowControlsProps): ReactNode {
+export function OverflowControls({
+  shapes,
+  targets,
+  view,
+  bounds,
+  viewport,
+}: OverflowControlsProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslator();
   const whole = { x: 0, y: 0, scale: scaleToFit(bounds, viewport) };
 
   const isWhole = view.isOwn && (view.camera.scale <= whole.scale || !view.isOverflowing);
-  const { isLeft, isTop } = emptiestCorner(
-    targets.map(({ box }) => box),
-    FOOTPRINT,
+  const { horizontal, vertical } = findOverlayAnchor(
+    shapes.map((shape) => projectShape(shape, view.camera)),
+    CONTROLS_SIZE,
     viewport,
   );
 
   return (
-    <View style={[styles.corner, isTop ? styles.top : styles.bottom, isLeft ? styles.left : styles.right]}>
+    <View style={[styles.controls, styles[vertical], styles[horizontal]]}>
       <View testID="out-of-view" style={styles.counts}>
         {SIDES.map((side) => {
           const count = targets.filter(({ beyond }) => beyond === side).length;
@@ -67,12 +74,9 @@ export function OverflowControls({ targets, view, bounds, viewport }: OverflowCo
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  corner: {
-    position: 'absolute',
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  controls: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
   top: { top: 0 },
+  middle: { top: 0, bottom: 0 },
   bottom: { bottom: 0 },
   left: { left: space.xs, flexDirection: 'row-reverse' },
   right: { right: space.xs, flexDirection: 'row' },
