@@ -30,8 +30,8 @@ export function via(...corners: Point[]): Route {
   return (from, to) => roundCorners([from, ...corners, to], TURN_RADIUS * 2);
 }
 
-/** Sideways, then up or down into place. */
-export const acrossFirst: Route = (from, to) => via({ x: to.x, y: from.y })(from, to);
+/** Moves along the x axis to `to.x`, then along the y axis. */
+export const routeHorizontalFirst: Route = (from, to) => via({ x: to.x, y: from.y })(from, to);
 
 /** Moves along the y axis to `to.y`, then along the x axis. */
 export const routeVerticalFirst: Route = (from, to) => via({ x: from.x, y: to.y })(from, to);

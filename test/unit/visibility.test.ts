@@ -65,3 +65,12 @@ describe.each(Object.entries(VIEWPORTS))('on the %s viewport', (_, viewport) => 
     });
   });
 });
+
+test('in landscape, the hash result is on screen when it appears', () => {
+  const landscapeViewport = { width: 463, height: 175 };
+  const [{ timeline }] = reelsOf(structureOf('hashTable'), [{ op: 'put', key: 'sun' }], landscapeViewport);
+  const remainderStep = 3;
+  const { sprites } = sampleFrame(timeline, remainderStep, VIEWER);
+  const remainder = sprites.find((sprite) => sprite.to.label === '342 mod 8 = 6');
+  expect(boundsOf(remainder).top).toBeGreaterThan(0);
+});

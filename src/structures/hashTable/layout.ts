@@ -1,7 +1,7 @@
 import { usableSize } from '@/animation/camera';
 import { boundsOf, clamp } from '@/animation/geometry';
 import { MIN_FONT_SIZE, textWidth } from '@/animation/lettering';
-import { acrossFirst, routeVerticalFirst } from '@/animation/routes';
+import { routeHorizontalFirst, routeVerticalFirst } from '@/animation/routes';
 import type { Link, Motion, Scene, SceneShape } from '@/animation/scene';
 import { formatNumber } from '@/i18n/message';
 
@@ -15,14 +15,22 @@ const BUCKET_WIDTH = 30;
 const ARROW_LENGTH = 16;
 const INSET = 3;
 
-const labelOf = ({ key, value }: Entry): string => (value === null ? key : `${key} : ${formatNumber(value)}`);
+const formatEntry = ({ key, value }: Entry): string =>
+  value === null ? key : `${key} : ${formatNumber(value)}`;
 
-const getEntryWidth = (entry: Entry): number => Math.max(36, textWidth(labelOf(entry), MIN_FONT_SIZE) + 18);
+const getEntryWidth = (entry: Entry): number =>
+  Math.max(36, textWidth(formatEntry(entry), MIN_FONT_SIZE) + 18);
 
 /** The probe starts centred, or to the right of the longest chain so that it descends without crossing one. */
 function getProbeStartLeft(probe: Entry, chainsRight: number, panelWidth: number): number {
   const maxLeft = panelWidth - getEntryWidth(probe);
   return clamp(chainsRight + ARROW_LENGTH, maxLeft / 2, maxLeft);
+}
+
+/** The spare row opens before the probe enters it, and closes after the probe has left it. */
+function getRowTiming(cue: HashCue | undefined): Motion['timing'] {
+  if (!cue) return 'whole';
+  return cue.probe ? 'first' : 'last';
 }
 
 function arrowsAlong(row: SceneShape[]): Link[] {
@@ -40,8 +48,8 @@ export function layout(
 ): Scene {
   const available = usableSize(viewport);
   const width = Math.min(available.width, WIDEST_PANEL);
-  const working = workingShapes(cue?.working, width, translate(say('rule')));
-  const tableTop = working[0].height + INSET;
+  const formulaShapes = workingShapes(cue?.working, width, translate(say('rule')));
+  const tableTop = formulaShapes[0].height + INSET;
 
   // There is one row more than there are buckets. The key travels in it, so it covers nothing.
   const over = cue?.probe?.over;
@@ -50,19 +58,17 @@ export function layout(
   const height = pitch - clamp(pitch - 19, 2, 5);
   const rowY = (row: number): number => tableTop + (row + 0.5) * pitch;
 
-  const pill = (entry: Entry, left: number, y: number, motion: Motion): SceneShape => {
-    const label = labelOf(entry);
-    const pillWidth = Math.max(36, textWidth(label, MIN_FONT_SIZE) + 18);
-    const box = { x: left + pillWidth / 2, y, width: pillWidth, height };
-    return element(entry.id, label, box, tones, {
+  const createEntryShape = (entry: Entry, left: number, y: number, motion: Motion): SceneShape => {
+    const entryWidth = getEntryWidth(entry);
+    const box = { x: left + entryWidth / 2, y, width: entryWidth, height };
+    return element(entry.id, formatEntry(entry), box, tones, {
       radius: height / 2,
       fontSize: MIN_FONT_SIZE,
       motion,
     });
   };
 
-  // The spare row opens before the probe enters it, and closes after the probe has left it.
-  const rowMotion: Motion = { timing: cue && !cue.probe ? 'last' : over ? 'first' : 'whole' };
+  const rowMotion: Motion = { timing: getRowTiming(cue) };
   const rows = state.buckets.map((chain, bucket) => {
     const y = rowY(bucket < spareRow ? bucket : bucket + 1);
     const row = [
@@ -76,7 +82,14 @@ export function layout(
     ];
     chain.forEach((entry, index) => {
       const left = boundsOf(row[index]).right + ARROW_LENGTH;
-      row.push(pill(entry, left, y, tones[entry.id] === 'inserted' ? { route: acrossFirst } : rowMotion));
+      row.push(
+        createEntryShape(
+          entry,
+          left,
+          y,
+          tones[entry.id] === 'inserted' ? { route: routeHorizontalFirst } : rowMotion,
+        ),
+      );
     });
     return row;
   });
@@ -88,11 +101,20 @@ export function layout(
     const left = over
       ? boundsOf(rows[over.bucket][over.position + 1]).left
       : getProbeStartLeft(entry, chainsRight, width);
-    return pill(entry, left, rowY(spareRow), over?.position === -1 ? { route: routeVerticalFirst } : {});
+    return createEntryShape(
+      entry,
+      left,
+      rowY(spareRow),
+      over?.position === -1 ? { route: routeVerticalFirst } : {},
+    );
   };
   const probe = cue?.probe && createProbeShape(cue.probe.entry);
   // A long chain scrolls the buckets off screen, so the formula stays to show the bucket index.
-  const stickyFormula = working.map((shape) => ({ ...shape, isSticky: true }));
+  const stickyFormula = formulaShapes.map((shape) => ({ ...shape, isSticky: true }));
+
+  // Without a focus the camera shows the top left corner, which holds the formula and the probe.
+  const isHashing = probe && !over;
+  const focus = isHashing ? undefined : (probe ?? table.findLast(({ tone }) => tone !== 'idle'));
 
   return {
     shapes: [...stickyFormula, ...table, ...(probe ? [probe] : [])],
@@ -103,6 +125,6 @@ export function layout(
       top: 0,
       bottom: tableTop + (BUCKET_COUNT + 1) * pitch,
     },
-    focus: over ? probe : table.findLast(({ tone }) => tone !== 'idle'),
+    focus,
   };
 }

@@ -1,56 +1,27 @@
 import { usableSize } from '@/animation/camera';
-import { clamp, type Box } from '@/animation/geometry';
-import { acrossFirst, arc, viaLane, type Route } from '@/animation/routes';
-import type { Scene, SceneShape } from '@/animation/scene';
+import { clamp } from '@/animation/geometry';
+import { routeHorizontalFirst } from '@/animation/routes';
+import type { Scene } from '@/animation/scene';
 
 import { valuesOf } from '../core/item';
 import type { LayoutContext, Snapshot } from '../core/structure';
 import { outputStrip, stripHeight } from '../layout/outputStrip';
 import { sapling } from '../layout/sapling';
-import { caption, heading, itemShape, slot, widthToHold } from '../layout/shapes';
-import { cellOf, getDepth, say, type Heap, type HeapCue } from './model';
+import { heading, widthToHold } from '../layout/shapes';
+import { ARRAY_ROW_HEIGHT, CELL_GAP, CELL_HEIGHT, createArrayShapes, LANE_OFFSET } from './arrayView';
+import { getDepth, say, type Heap, type HeapCue } from './model';
 import { edges, treeView, type Cells } from './treeView';
 
 const WIDEST = 312;
 const NARROWEST = 266;
-const CELL_HEIGHT = 26;
-const CELL_GAP = 3;
-/** A row of the array with its indices beneath. */
-const ARRAY_ROW = CELL_HEIGHT + 18;
-/** The vertical distance from a row of cells to the lane in which a moving cell passes it. */
-const LANE_OFFSET = CELL_HEIGHT + CELL_GAP;
 /** Padding below the last row's indices, so that the canvas does not clip a cell in the lower lane. */
-const ARRAY_BOTTOM_PADDING = CELL_HEIGHT + LANE_OFFSET - ARRAY_ROW;
+const ARRAY_BOTTOM_PADDING = CELL_HEIGHT + LANE_OFFSET - ARRAY_ROW_HEIGHT;
 /** The gap between the tree and the array. At its maximum it fits the array's title and the upper lane. */
 const MIN_SECTION_GAP = 12;
 const MAX_SECTION_GAP = LANE_OFFSET + CELL_GAP;
 /** The tree gets this height for each level before the section gap grows. */
 const RESERVED_LEVEL_HEIGHT = 36;
 const STRIP_GAP = 6;
-
-/** Within a row, a cell moves right above the row and left below it, so a swapped pair never collides. */
-const routeCell: Route = (from, to) => {
-  const changesRow = Math.abs(to.y - from.y) > CELL_HEIGHT;
-  if (changesRow) return arc(LANE_OFFSET)(from, to);
-  const laneY = to.x > from.x ? from.y - LANE_OFFSET : from.y + LANE_OFFSET;
-  return viaLane(laneY)(from, to);
-};
-
-function arrayView(
-  cells: Cells,
-  boxAt: (index: number) => Box,
-  { tones, cue }: Snapshot<Heap, HeapCue>,
-): SceneShape[] {
-  return cells.flatMap((item, index) => {
-    const box = boxAt(index);
-    const motion = item && cue?.moving?.includes(item.id) ? { route: routeCell } : undefined;
-    return [
-      caption(`arrayIndex.${index}`, String(index), { x: box.x, y: box.y + CELL_HEIGHT / 2 + 9 }),
-      ...(!item || cue?.pair?.includes(index) ? [slot(`cell.${index}`, box, tones)] : []),
-      ...(item ? [itemShape(item, box, tones, { id: cellOf(item.id), motion })] : []),
-    ];
-  });
-}
 
 export function layout(snapshot: Snapshot<Heap, HeapCue>, { viewport, translate }: LayoutContext): Scene {
   const { state, tones, cue } = snapshot;
@@ -64,7 +35,7 @@ export function layout(snapshot: Snapshot<Heap, HeapCue>, { viewport, translate 
   const columns = cells.length * narrowestCell <= width ? cells.length : Math.ceil(cells.length / 2);
   const cellPitch = clamp(width / columns, narrowestCell, 44);
   const strip = { title: translate(say('outputs')), items: state.outputs, width };
-  const arrayHeight = Math.ceil(cells.length / columns) * ARRAY_ROW;
+  const arrayHeight = Math.ceil(cells.length / columns) * ARRAY_ROW_HEIGHT;
   const header = state.outputs.length > 0 ? stripHeight(strip) + STRIP_GAP : 4;
 
   const freeHeight = available.height - header - arrayHeight - ARRAY_BOTTOM_PADDING;
@@ -73,11 +44,11 @@ export function layout(snapshot: Snapshot<Heap, HeapCue>, { viewport, translate 
   const tree = treeView(cells, width, freeHeight - sectionGap, snapshot);
   const arrayTop = Math.max(...tree.map(({ y, height }) => y + height / 2)) + sectionGap;
   const arrayLeft = (-columns * cellPitch) / 2;
-  const array = arrayView(
+  const array = createArrayShapes(
     cells,
     (index) => ({
       x: arrayLeft + ((index % columns) + 0.5) * cellPitch,
-      y: arrayTop + Math.floor(index / columns) * ARRAY_ROW + CELL_HEIGHT / 2,
+      y: arrayTop + Math.floor(index / columns) * ARRAY_ROW_HEIGHT + CELL_HEIGHT / 2,
       width: cellPitch - CELL_GAP,
       height: CELL_HEIGHT,
     }),
@@ -92,7 +63,7 @@ export function layout(snapshot: Snapshot<Heap, HeapCue>, { viewport, translate 
     strip,
     { x: -width / 2, y: stripTop },
     tones,
-    cue?.isRootVacant ? { route: acrossFirst } : undefined,
+    cue?.isRootVacant ? { route: routeHorizontalFirst } : undefined,
   );
 
   // The padding shrinks if the scene would overflow.

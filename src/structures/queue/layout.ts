@@ -24,7 +24,7 @@ import { say, type Queue, type QueueCue } from './model';
 const LANE_EDGE = BEND_RADIUS + HALF_LANE;
 const LEFT = WAY_OUT.x - CELL.width / 2 - 4;
 /** The height of the lane between the front marker and the output strip. It shrinks if the scene would overflow. */
-const EXIT_LANE = 26;
+const EXIT_LANE_HEIGHT = 26;
 const SIGN_OFFSET = CELL.height / 2 + 12;
 
 export function layout(
@@ -69,8 +69,8 @@ export function layout(
   const strip = { title: translate(say('outputs')), items: outputs, width: LANE_RIGHT - LEFT - 4 };
   const markerTop = -LANE_EDGE - MARKER_BAND - 4;
   const freeHeight = usableSize(viewport).height - (LANE_EDGE - markerTop) - stripHeight(strip);
-  const stripBottom = markerTop - clamp(freeHeight, 0, EXIT_LANE);
-  const arrival = { route: viaLane(stripBottom + EXIT_LANE / 2) };
+  const stripBottom = markerTop - clamp(freeHeight, 0, EXIT_LANE_HEIGHT);
+  const arrival = { route: viaLane(stripBottom + EXIT_LANE_HEIGHT / 2) };
   shapes.push(...outputStrip(strip, { x: LEFT + 4, y: stripBottom - stripHeight(strip) }, tones, arrival));
 
   const isBare = rear < 0 && outputs.length === 0;
