@@ -1,9 +1,12 @@
 import { sampleFrame } from '@/animation/sampleFrame';
 import { buildTimeline } from '@/animation/timeline';
 import { translators } from '@/i18n/translator';
+import { structureOf } from '@/structures';
 import { runExample } from '@/structures/core/example';
 import { isRefusal, runCalls } from '@/structures/core/runner';
 import { layOutAll } from '@/structures/layout/layOutAll';
+
+import { upTo } from '../../dev/driver/payloads';
 
 export const VIEWER = { reducedMotion: false, camera: null, grip: null };
 
@@ -25,13 +28,16 @@ export function reelsOf(structure, calls, viewport, locale) {
   });
 }
 
+export const createTimelines = (kind, calls, viewport) =>
+  reelsOf(structureOf(kind), calls, viewport).map(({ timeline }) => timeline);
+
 export const exampleTimelines = (structure, viewport) =>
   structure.examples.map(({ id }) => timelineOf(structure, runExample(structure, id).steps, viewport));
 
 /** Returns `[progress, frame]` pairs at even intervals, including the first and the last frame. */
 export function sampleFrames(timeline, framesPerStep = 10) {
   const frameCount = timeline.transitions.length * framesPerStep + 1;
-  return Array.from({ length: frameCount }, (_, frameIndex) => {
+  return upTo(frameCount).map((frameIndex) => {
     const progress = frameIndex / framesPerStep;
     return [progress, sampleFrame(timeline, progress, VIEWER)];
   });

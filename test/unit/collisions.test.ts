@@ -1,8 +1,6 @@
-import { structureOf } from '@/structures';
-
 import { createCalls, DESCENDING_VALUES, repeatCall } from '../support/calls';
 import { overlaps } from '../support/faults';
-import { reelsOf, sampleFrames } from '../support/reels';
+import { createTimelines, sampleFrames } from '../support/reels';
 import { VIEWPORTS } from '../support/viewports';
 
 /** One sample for each display frame of a 500 ms step at 60 Hz. */
@@ -10,7 +8,7 @@ const FRAMES_PER_STEP = 30;
 
 /** Plays `calls` from an empty structure and lists the overlaps between visible shapes that pass `shapeFilter`. */
 function findCollisions(kind, calls, viewport, shapeFilter = () => true) {
-  const frames = reelsOf(structureOf(kind), calls, viewport).flatMap(({ timeline }) =>
+  const frames = createTimelines(kind, calls, viewport).flatMap((timeline) =>
     sampleFrames(timeline, FRAMES_PER_STEP),
   );
   const collisions = frames.flatMap(([, frame]) => {

@@ -9,6 +9,7 @@ import { structureOf, STRUCTURES } from '@/structures';
 import { OPERATIONS } from '../../dev/driver/operations';
 import { graphOf, listOf, pairsAmong, treeOf, upTo } from '../../dev/driver/payloads';
 import { anyCalls, runs } from '../support/arbitraries';
+import { createCalls } from '../support/calls';
 import { coveredMarkers, crossings, faultsAtRest, jumps, overlaps } from '../support/faults';
 import { exampleTimelines, reelsOf, sampleFrames, timelineOf, VIEWER } from '../support/reels';
 import { VIEWPORTS } from '../support/viewports';
@@ -142,7 +143,7 @@ test('an only child sits clearly to its own side', () => {
 });
 
 test.each([
-  ['bst', upTo(15).map((value) => ({ op: 'insert', value }))],
+  ['bst', createCalls('insert', upTo(15))],
   [
     'hashTable',
     upTo(12).map((index) => ({ op: 'put', key: `WWWWWWW${String.fromCharCode(33 + index * 8)}` })),

@@ -1,18 +1,14 @@
 import { fitsReadably } from '@/animation/camera';
 import { boundsOf, distance } from '@/animation/geometry';
 import { sampleFrame } from '@/animation/sampleFrame';
-import { structureOf } from '@/structures';
 
 import { createCalls, DESCENDING_VALUES, repeatCall } from '../support/calls';
-import { reelsOf, sampleFrames, VIEWER } from '../support/reels';
+import { createTimelines, sampleFrames, VIEWER } from '../support/reels';
 import { VIEWPORTS } from '../support/viewports';
 
 const isMovingElement = ({ from, to }) => to.look === 'element' && distance(from, to) > 0;
 
 describe.each(Object.entries(VIEWPORTS))('on the %s viewport', (_, viewport) => {
-  const createTimelines = (kind, calls) =>
-    reelsOf(structureOf(kind), calls, viewport).map(({ timeline }) => timeline);
-
   function isClipped(sprite) {
     const { left, top, right, bottom } = boundsOf(sprite);
     return left < 0 || top < 0 || right > viewport.width || bottom > viewport.height;
@@ -31,19 +27,19 @@ describe.each(Object.entries(VIEWPORTS))('on the %s viewport', (_, viewport) => 
     const calls = [...createCalls(insertOp, DESCENDING_VALUES), ...repeatCall(removeOp, 12)];
 
     test('never requires panning', () => {
-      const shots = createTimelines(kind, calls).flatMap((timeline) => timeline.shots);
+      const shots = createTimelines(kind, calls, viewport).flatMap((timeline) => timeline.shots);
       expect(shots.filter(({ bounds }) => !fitsReadably(bounds, viewport))).toEqual([]);
     });
 
     test('never clips a moving element', () => {
-      const frames = createTimelines(kind, calls).flatMap((timeline) => sampleFrames(timeline));
+      const frames = createTimelines(kind, calls, viewport).flatMap((timeline) => sampleFrames(timeline));
       const sprites = frames.flatMap(([, frame]) => frame.sprites.filter(isMovingElement));
       expect(sprites.filter(isClipped).map((sprite) => sprite.to.id)).toEqual([]);
     });
   });
 
   test('a full heap of two-digit values shows its last index in both the tree and the array', () => {
-    const timeline = createTimelines('heap', createCalls('insert', DESCENDING_VALUES)).at(-1);
+    const timeline = createTimelines('heap', createCalls('insert', DESCENDING_VALUES), viewport).at(-1);
     const labels = getVisibleLabels(timeline, timeline.transitions.length);
     expect(labels.filter((label) => label === '11')).toHaveLength(2);
   });
@@ -53,12 +49,12 @@ describe.each(Object.entries(VIEWPORTS))('on the %s viewport', (_, viewport) => 
     const calls = collidingKeys.map((key) => ({ op: 'put', key }));
 
     test('shows the key and the buckets while the key is hashed', () => {
-      const timeline = createTimelines('hashTable', calls).at(-1);
+      const timeline = createTimelines('hashTable', calls, viewport).at(-1);
       expect(getVisibleLabels(timeline, 1)).toEqual(expect.arrayContaining([collidingKeys.at(-1), '0', '6']));
     });
 
     test('shows the formula after the buckets scroll off screen', () => {
-      const timeline = createTimelines('hashTable', calls).at(-1);
+      const timeline = createTimelines('hashTable', calls, viewport).at(-1);
       const labels = getVisibleLabels(timeline, timeline.transitions.length);
       expect(labels).not.toContain('6');
       expect(labels).toContain('686 mod 8 = 6');
@@ -68,7 +64,7 @@ describe.each(Object.entries(VIEWPORTS))('on the %s viewport', (_, viewport) => 
 
 test('in landscape, the hash result is on screen when it appears', () => {
   const landscapeViewport = { width: 463, height: 175 };
-  const [{ timeline }] = reelsOf(structureOf('hashTable'), [{ op: 'put', key: 'sun' }], landscapeViewport);
+  const [timeline] = createTimelines('hashTable', [{ op: 'put', key: 'sun' }], landscapeViewport);
   const remainderStep = 3;
   const { sprites } = sampleFrame(timeline, remainderStep, VIEWER);
   const remainder = sprites.find((sprite) => sprite.to.label === '342 mod 8 = 6');

@@ -82,14 +82,8 @@ export function layout(
     ];
     chain.forEach((entry, index) => {
       const left = boundsOf(row[index]).right + ARROW_LENGTH;
-      row.push(
-        createEntryShape(
-          entry,
-          left,
-          y,
-          tones[entry.id] === 'inserted' ? { route: routeHorizontalFirst } : rowMotion,
-        ),
-      );
+      const motion = tones[entry.id] === 'inserted' ? { route: routeHorizontalFirst } : rowMotion;
+      row.push(createEntryShape(entry, left, y, motion));
     });
     return row;
   });
@@ -101,12 +95,8 @@ export function layout(
     const left = over
       ? boundsOf(rows[over.bucket][over.position + 1]).left
       : getProbeStartLeft(entry, chainsRight, width);
-    return createEntryShape(
-      entry,
-      left,
-      rowY(spareRow),
-      over?.position === -1 ? { route: routeVerticalFirst } : {},
-    );
+    const motion = over?.position === -1 ? { route: routeVerticalFirst } : {};
+    return createEntryShape(entry, left, rowY(spareRow), motion);
   };
   const probe = cue?.probe && createProbeShape(cue.probe.entry);
   // A long chain scrolls the buckets off screen, so the formula stays to show the bucket index.
